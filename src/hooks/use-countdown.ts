@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react'
+
+const TICK_INTERVAL_MS = 250
+
+function subscribeToTicks(onTick: () => void): () => void {
+  const interval = setInterval(onTick, TICK_INTERVAL_MS)
+  return () => clearInterval(interval)
+}
+
+/** Whole seconds until `deadlineMs` on the phone's clock; 0 once it has passed or is undefined. */
+export function useCountdown(deadlineMs: number | undefined): number {
+  return useSyncExternalStore(subscribeToTicks, () =>
+    Math.max(0, Math.ceil(((deadlineMs ?? 0) - Date.now()) / 1000)),
+  )
+}

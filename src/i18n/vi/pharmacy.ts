@@ -1,0 +1,3 @@
+import type { pharmacy as english } from '../en/pharmacy'
+
+export const pharmacy: typeof english = {}

@@ -1,0 +1,3 @@
+import type { token as english } from '../en/token'
+
+export const token: typeof english = {}

@@ -1,0 +1,33 @@
+/** Drops the spaces, dots, dashes and other separators of a typed or pasted number. */
+export function extractDigits(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '')
+}
+
+/** Groups a card, account or ID number: `0451 0003 4821`. */
+export function groupDigits(value: string, groupSize = 4): string {
+  return value.match(new RegExp(`.{1,${groupSize}}`, 'g'))?.join(' ') ?? ''
+}
+
+/** `68 2041 7735` */
+export function formatWalletNumber(accountNo: string): string {
+  return `${accountNo.slice(0, 2)} ${groupDigits(accountNo.slice(2))}`
+}
+
+/** Formats an E.164 Vietnamese mobile number in national form: `0912 345 678`. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+84(\d{3})(\d{3})(\d{3})$/, '0$1 $2 $3')
+}
+
+/** `•••• 4821` */
+export function maskNumber(value: string): string {
+  return `•••• ${value.slice(-4)}`
+}
+
+/** The initials of the last two words, where a Vietnamese name has the given name. */
+export function getInitials(name: string): string {
+  const words = name.normalize('NFC').match(/\p{L}\S*/gu) ?? []
+  return words
+    .slice(-2)
+    .map(word => word.charAt(0).toUpperCase())
+    .join('')
+}
