@@ -1,1 +1,94 @@
-export const token = {}
+export const token = {
+  title: 'Token',
+  keypad: {
+    delete: 'Delete the last digit',
+    pinProgress: '{{entered}} of {{total}} digits entered',
+    checking: 'Checking',
+  },
+  sheet: {
+    title: 'Enter your token PIN',
+    forgotPin: 'Forgot PIN?',
+    codeSpent: 'Your next security code is ready in {{time}}',
+  },
+  wrongPin_one: 'Wrong PIN. {{count}} attempt left before the token locks.',
+  wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
+  locked: {
+    title: 'Your token is locked',
+    message: 'The PIN was wrong 5 times. Your money is safe.',
+    countdown: 'You can try again in',
+  },
+  restriction: {
+    title: 'Limited until {{time}}',
+    message:
+      'Your PIN was reset, so for 24 hours you can only pay pharmacies, up to 1,000,000\u00A0₫ in total.',
+  },
+  intro: {
+    firstDevice: {
+      title: 'Protect your money with a PIN',
+      message: 'You confirm every payment with a 6-digit PIN that only you know.',
+      action: 'Set up token',
+    },
+    otherDevice: {
+      title: 'Use your token on this phone',
+      message:
+        'Your token is on another phone. Enter your current PIN to move it here; the other phone can then no longer pay.',
+      action: 'Move token to this phone',
+    },
+    onePhone: 'Works only on this phone',
+    noSms: 'No waiting for an SMS at the counter',
+    locks: 'Locks after 5 wrong PINs',
+  },
+  code: {
+    label: 'Current code',
+    accessibilityLabel: 'Current code: {{digits}}',
+    changesIn: 'Changes in {{seconds}} s',
+    hint: 'Medivi adds this code to each payment for you. Never read it or your PIN to anyone.',
+    active: 'Active on this phone',
+  },
+  actions: {
+    changePin: 'Change PIN',
+    changePinHint: 'With your current PIN',
+    forgotPin: 'Forgot PIN',
+    forgotPinHint: 'Reset it with an SMS code',
+  },
+  biometry: {
+    face: 'Confirm with face recognition',
+    fingerprint: 'Confirm with fingerprint',
+    hint: 'Instead of typing your PIN',
+    enableSummary: 'To confirm without typing it next time',
+    prompt: 'Confirm with your Medivi token',
+    unavailable: "That didn't work. Type your PIN instead.",
+  },
+  setup: {
+    title: 'Set up token',
+    nameTitle: 'What is your full name?',
+    nameHint: 'People who send you money see it, so they know it is you.',
+    nameLabel: 'Full name',
+    namePlaceholder: 'As on your ID card',
+    nameRequired: 'Enter your full name',
+    currentPin: 'Enter your current PIN',
+    currentPinHint: 'The 6 digits you confirm payments with',
+    newPin: 'Choose a 6-digit PIN',
+    newPinHint: 'Avoid your birthday and simple sequences',
+    repeatPin: 'Enter the new PIN again',
+    repeatPinHint: 'To be sure it is the one you meant',
+    mismatch: "The two PINs don't match. Choose your PIN again.",
+    step: 'Step {{step}} of {{total}}',
+    doneTitle: 'Your token is ready',
+    doneMessage: 'Confirm payments on this phone with your PIN.',
+    changedTitle: 'Your PIN is changed',
+  },
+  reset: {
+    title: 'Reset your PIN by SMS',
+    message: 'We will send a 6-digit code to the phone number you sign in with.',
+    warningTitle: 'Payments are limited for 24 hours afterwards',
+    warning:
+      'You can only pay pharmacies, up to 1,000,000\u00A0₫ in total. This protects you if someone takes over your SIM.',
+    sendCode: 'Send code',
+    codeTitle: 'Enter the SMS code',
+    codeHint: 'Sent to {{phone}}',
+    codeLabel: 'SMS code',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{time}}',
+  },
+}
