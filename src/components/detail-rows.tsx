@@ -1,0 +1,99 @@
+import { setStringAsync } from 'expo-clipboard'
+import Copy from 'lucide-react-native/icons/copy'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { Tone } from '@src/theme/tones'
+
+import { IconButton, LinkButton } from './button'
+import { Card } from './card'
+import { Text } from './text'
+import { showToast } from './toast'
+
+export interface DetailRow {
+  label: string
+  /** A row without a value is left out. */
+  value: string | null | undefined
+  tone?: Tone
+  /** Adds a button that copies this text. */
+  copyValue?: string
+}
+
+function useCopyText(): (text: string) => Promise<void> {
+  const { t } = useTranslation()
+  return async text => {
+    await setStringAsync(text)
+    showToast(t('copied'))
+  }
+}
+
+interface DetailRowsProps {
+  rows: DetailRow[]
+  /** Leaves out the grey panel. */
+  isPlain?: boolean
+}
+
+/** Labels on the left, values on the right. */
+export function DetailRows({ rows, isPlain = false }: DetailRowsProps) {
+  const { t } = useTranslation()
+  const copyText = useCopyText()
+  const content = rows
+    .filter(row => row.value)
+    .map(({ label, value, tone, copyValue }) => (
+      <View key={label} className="flex-row items-start gap-4 py-2">
+        <Text tone="secondary" className="max-w-[50%]">
+          {label}
+        </Text>
+        <Text weight="medium" tone={tone} className="flex-1 text-right">
+          {value}
+        </Text>
+        {copyValue !== undefined && (
+          <IconButton
+            icon={Copy}
+            size={18}
+            tone="primary"
+            label={t('copyLabel', { label })}
+            className="-my-[11px] -ml-5 -mr-3"
+            onPress={() => copyText(copyValue)}
+          />
+        )}
+      </View>
+    ))
+  if (isPlain) return <View>{content}</View>
+  return (
+    <Card variant="muted" hasRows>
+      {content}
+    </Card>
+  )
+}
+
+interface CopyRowProps {
+  label: string
+  value: string
+  /** The text to copy when `value` is formatted for reading. */
+  copyValue?: string
+}
+
+/** A value that the user will type somewhere else, with a Copy button. */
+export function CopyRow({ label, value, copyValue = value }: CopyRowProps) {
+  const { t } = useTranslation()
+  const copyText = useCopyText()
+  return (
+    <View className="flex-row items-center gap-3 py-2">
+      <View className="flex-1">
+        <Text variant="small" tone="secondary">
+          {label}
+        </Text>
+        <Text weight="semibold" selectable>
+          {value}
+        </Text>
+      </View>
+      <LinkButton
+        icon={Copy}
+        label={t('copy')}
+        accessibilityLabel={t('copyLabel', { label })}
+        onPress={() => copyText(copyValue)}
+      />
+    </View>
+  )
+}
