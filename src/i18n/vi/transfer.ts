@@ -1,3 +1,101 @@
 import type { transfer as english } from '../en/transfer'
 
-export const transfer: typeof english = {}
+export const transfer: typeof english = {
+  title: 'Chuyển tiền',
+  balance: 'Số dư ví',
+  source: 'Ví Medivi',
+  destinations: {
+    wallet: {
+      name: 'Ví Medivi',
+      hint: 'Số điện thoại hoặc số ví',
+      title: 'Đến ví Medivi',
+      field: 'Số điện thoại hoặc số ví',
+      holder: 'Chủ ví',
+      help: 'Tiền đến ngay. Một phần tên được ẩn để bảo vệ chủ ví.',
+    },
+    card: {
+      name: 'Thẻ sức khỏe',
+      hint: 'Số thẻ gồm 16 chữ số',
+      title: 'Đến thẻ sức khỏe',
+      field: 'Số thẻ',
+      holder: 'Chủ thẻ',
+      help: 'Nhập 16 chữ số ở mặt trước thẻ. Bạn không cần cầm thẻ.',
+    },
+    bankAccount: {
+      name: 'Tài khoản ngân hàng',
+      hint: 'Mọi ngân hàng tại Việt Nam',
+      title: 'Đến tài khoản ngân hàng',
+      field: 'Số tài khoản',
+      holder: 'Chủ tài khoản',
+      help: 'Hãy kiểm tra kỹ tên người nhận. Tiền đã chuyển đến ngân hàng không thể thu hồi.',
+    },
+    bankCard: {
+      name: 'Thẻ ngân hàng',
+      hint: 'Thẻ ATM nội địa',
+      title: 'Đến thẻ ngân hàng',
+      field: 'Số thẻ',
+      holder: 'Chủ thẻ',
+      help: 'Dùng thẻ ATM có số bắt đầu bằng 9704. Medivi không lưu số thẻ đầy đủ.',
+    },
+    nationalId: {
+      name: 'Số căn cước',
+      hint: 'Giữ tối đa 7 ngày chờ người nhận',
+      title: 'Đến số căn cước',
+      field: 'Số căn cước',
+    },
+  },
+  recent: {
+    title: 'Người nhận gần đây',
+    emptyTitle: 'Chưa có người nhận nào',
+    emptyHint: 'Những người bạn đã chuyển tiền sẽ hiện ở đây.',
+  },
+  bank: {
+    label: 'Ngân hàng',
+    placeholder: 'Chọn ngân hàng',
+    search: 'Tìm theo tên',
+    required: 'Vui lòng chọn ngân hàng.',
+    noMatchTitle: 'Không tìm thấy ngân hàng',
+    noMatchHint: 'Kiểm tra lại tên, hoặc thử tên viết tắt như VCB.',
+    useLetters: 'Số tài khoản có chữ cái',
+    useDigits: 'Dùng bàn phím số',
+  },
+  recipient: {
+    required: 'Vui lòng nhập số.',
+    check: 'Kiểm tra tên',
+    checking: 'Đang kiểm tra tên…',
+  },
+  nationalId: {
+    placeholder: '12 chữ số trên thẻ căn cước',
+    repeat: 'Nhập lại số căn cước',
+    repeatRequired: 'Vui lòng nhập lại số để tránh nhầm lẫn.',
+    mismatch: 'Hai số không khớp nhau.',
+    stepsTitle: 'Cách nhận tiền',
+    steps: {
+      hold: 'Medivi giữ khoản tiền cho số căn cước này.',
+      claim: 'Người nhận xác thực căn cước trên Medivi và nhận tiền.',
+      refund: 'Sau 7 ngày chưa có người nhận, tiền được hoàn về ví của bạn.',
+    },
+    noLookup: 'Không thể tra tên theo số căn cước. Hãy kiểm tra kỹ từng chữ số.',
+  },
+  scanned: {
+    notPharmacyTitle: 'Không phải nhà thuốc đã đăng ký',
+    notPharmacyMessage: 'Đây là giao dịch chuyển tiền từ ví. Chỉ chuyển khi bạn biết rõ người nhận.',
+    fixedAmount: 'Số tiền do mã QR ấn định',
+  },
+  review: {
+    title: 'Xác nhận chuyển tiền',
+    submit: 'Chuyển {{amount}}',
+    summary: '{{amount}} đến {{name}}',
+    arrival: 'Thời gian nhận',
+    arrivalAtOnce: 'Ngay lập tức',
+    arrivalBank: 'Thường trong 1 phút',
+    arrivalOnClaim: 'Khi xác thực căn cước',
+  },
+  claim: {
+    title: 'Hướng dẫn người nhận lấy tiền',
+    deadline: 'Nếu đến {{deadline}} chưa có người nhận, tiền sẽ hoàn về ví của bạn.',
+    share: 'Gửi hướng dẫn',
+    message:
+      'Tôi đã chuyển {{amount}} đến số căn cước của bạn ({{nationalId}}) qua Medivi. Để nhận tiền:\n1. Cài ứng dụng Medivi và đăng nhập bằng số điện thoại.\n2. Mở mục Thêm, chạm vào tên của bạn và xác thực căn cước.\nCăn cước cần được xác thực trước {{deadline}}. Mã giao dịch: {{reference}}.',
+  },
+}
