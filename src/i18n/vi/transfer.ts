@@ -14,9 +14,9 @@ export const transfer: typeof english = {
       help: 'Tiền đến ngay. Một phần tên được ẩn để bảo vệ chủ ví.',
     },
     card: {
-      name: 'Thẻ sức khỏe',
+      name: 'Thẻ y tế',
       hint: 'Số thẻ gồm 16 chữ số',
-      title: 'Đến thẻ sức khỏe',
+      title: 'Đến thẻ y tế',
       field: 'Số thẻ',
       holder: 'Chủ thẻ',
       help: 'Nhập 16 chữ số ở mặt trước thẻ. Bạn không cần cầm thẻ.',
@@ -38,10 +38,10 @@ export const transfer: typeof english = {
       help: 'Dùng thẻ ATM có số bắt đầu bằng 9704. Medivi không lưu số thẻ đầy đủ.',
     },
     nationalId: {
-      name: 'Số căn cước',
+      name: 'Số CCCD',
       hint: 'Giữ tối đa 7 ngày chờ người nhận',
-      title: 'Đến số căn cước',
-      field: 'Số căn cước',
+      title: 'Đến số CCCD',
+      field: 'Số CCCD',
     },
   },
   recent: {
@@ -65,17 +65,17 @@ export const transfer: typeof english = {
     checking: 'Đang kiểm tra tên…',
   },
   nationalId: {
-    placeholder: '12 chữ số trên thẻ căn cước',
-    repeat: 'Nhập lại số căn cước',
+    placeholder: '12 chữ số trên thẻ CCCD',
+    repeat: 'Nhập lại số CCCD',
     repeatRequired: 'Vui lòng nhập lại số để tránh nhầm lẫn.',
     mismatch: 'Hai số không khớp nhau.',
     stepsTitle: 'Cách nhận tiền',
     steps: {
-      hold: 'Medivi giữ khoản tiền cho số căn cước này.',
-      claim: 'Người nhận xác thực căn cước trên Medivi và nhận tiền.',
+      hold: 'Medivi giữ khoản tiền cho số CCCD này.',
+      claim: 'Người nhận xác thực CCCD trên Medivi và nhận tiền.',
       refund: 'Sau 7 ngày chưa có người nhận, tiền được hoàn về ví của bạn.',
     },
-    noLookup: 'Không thể tra tên theo số căn cước. Hãy kiểm tra kỹ từng chữ số.',
+    noLookup: 'Không thể tra tên theo số CCCD. Hãy kiểm tra kỹ từng chữ số.',
   },
   scanned: {
     notPharmacyTitle: 'Không phải nhà thuốc đã đăng ký',
@@ -89,13 +89,13 @@ export const transfer: typeof english = {
     arrival: 'Thời gian nhận',
     arrivalAtOnce: 'Ngay lập tức',
     arrivalBank: 'Thường trong 1 phút',
-    arrivalOnClaim: 'Khi xác thực căn cước',
+    arrivalOnClaim: 'Khi xác thực CCCD',
   },
   claim: {
     title: 'Hướng dẫn người nhận lấy tiền',
     deadline: 'Nếu đến {{deadline}} chưa có người nhận, tiền sẽ hoàn về ví của bạn.',
     share: 'Gửi hướng dẫn',
     message:
-      'Tôi đã chuyển {{amount}} đến số căn cước của bạn ({{nationalId}}) qua Medivi. Để nhận tiền:\n1. Cài ứng dụng Medivi và đăng nhập bằng số điện thoại.\n2. Mở mục Thêm, chạm vào tên của bạn và xác thực căn cước.\nCăn cước cần được xác thực trước {{deadline}}. Mã giao dịch: {{reference}}.',
+      'Tôi đã chuyển {{amount}} đến số CCCD của bạn ({{nationalId}}) qua Medivi. Để nhận tiền:\n1. Cài ứng dụng Medivi và đăng nhập bằng số điện thoại.\n2. Mở mục Thêm, chạm vào tên của bạn và xác thực CCCD.\nCCCD cần được xác thực trước {{deadline}}. Mã giao dịch: {{reference}}.',
   },
 }
