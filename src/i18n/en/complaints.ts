@@ -1,1 +1,34 @@
-export const complaints = {}
+export const complaints = {
+  title: 'Complaint',
+  newComplaint: 'New complaint',
+  empty: {
+    title: 'No complaints',
+    hint: 'If a payment or a payout looks wrong, tell us and follow our reply here.',
+  },
+  status: { open: 'Open', inProgress: 'In progress', resolved: 'Resolved' },
+  timeline: {
+    open: 'Sent to Medivi',
+    inProgress: 'We are looking into it',
+    resolved: 'Resolved',
+  },
+  yourMessage: 'Your message',
+  reply: "Medivi's reply",
+  noReply: 'You will get a notification when we reply.',
+  photo: 'Photo',
+  payment: 'Related payment',
+  form: {
+    heading: 'What went wrong?',
+    hint: 'Medivi support reads every complaint and replies in the app.',
+    text: 'Describe the problem',
+    textPlaceholder: 'What happened, when, and for how much',
+    textRequired: 'Describe the problem before you send it.',
+    textTooLong: 'Use at most {{limit}} characters.',
+    payment: 'Related payment (optional)',
+    choosePayment: 'Choose a payment',
+    removePayment: 'Remove the related payment',
+    photo: 'Photo (optional)',
+    photoFailed: 'Upload the photo again or remove it.',
+    submit: 'Send complaint',
+    sent: 'Complaint sent',
+  },
+}
