@@ -1,1 +1,53 @@
-export const content = {}
+export const content = {
+  news: {
+    title: 'News',
+    latest: 'Latest',
+    read: 'Read more',
+    emptyTitle: 'No news yet',
+    emptyHint: 'Announcements from Medivi will appear here.',
+  },
+  guides: {
+    title: 'Guides',
+    articleTitle: 'Guide',
+    audience: { customer: 'For customers', pharmacy: 'For pharmacies' },
+    emptyTitle: 'No guides yet',
+    emptyHint: 'If you have a question, send us feedback.',
+    helpTitle: 'Still need help?',
+    helpHint: 'Write to us and tell us what happened',
+  },
+  article: {
+    missingTitle: 'This article is no longer available',
+    missingHint: 'Go back to see the current list.',
+  },
+  feedback: {
+    title: 'Feedback',
+    heading: 'How can we do better?',
+    hint: 'Tell us about a problem or an idea. If we need to know more, we contact you on your phone number.',
+    transactionHeading: 'What went wrong?',
+    transaction: 'About this transaction',
+    label: 'Your message',
+    placeholder: 'Write your message here',
+    safety: 'Never include your PIN, an SMS code or a full card number.',
+    required: 'Write a message before you send',
+    tooLong: 'Shorten your message to {{limit}} characters',
+    offline: 'Reconnect to send your feedback',
+    send: 'Send feedback',
+    sentTitle: 'Thank you',
+    sentMessage: 'Your feedback has reached the Medivi team.',
+  },
+  share: {
+    message:
+      'I pay for medicine with Medivi: scan the code at the pharmacy and you are done. Get the app: {{url}}',
+  },
+  about: {
+    title: 'About',
+    tagline: 'The wallet for your pharmacy',
+    version: 'Version {{version}}',
+    credits: 'Data and credits',
+    map: 'Map coastline and islands',
+    places: 'Place names and province centres',
+    banks: 'Bank list',
+    typeface: 'Typeface',
+    icons: 'Icons',
+  },
+}

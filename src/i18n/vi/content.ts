@@ -1,3 +1,55 @@
 import type { content as english } from '../en/content'
 
-export const content: typeof english = {}
+export const content: typeof english = {
+  news: {
+    title: 'Tin tức',
+    latest: 'Mới nhất',
+    read: 'Đọc tiếp',
+    emptyTitle: 'Chưa có tin tức',
+    emptyHint: 'Các thông tin mới từ Medivi sẽ hiện tại đây.',
+  },
+  guides: {
+    title: 'Hướng dẫn',
+    articleTitle: 'Hướng dẫn',
+    audience: { customer: 'Khách hàng', pharmacy: 'Nhà thuốc' },
+    emptyTitle: 'Chưa có hướng dẫn',
+    emptyHint: 'Nếu có thắc mắc, hãy gửi góp ý cho chúng tôi.',
+    helpTitle: 'Bạn cần hỗ trợ thêm?',
+    helpHint: 'Hãy nhắn cho chúng tôi',
+  },
+  article: {
+    missingTitle: 'Bài viết này không còn nữa',
+    missingHint: 'Quay lại để xem danh sách mới nhất.',
+  },
+  feedback: {
+    title: 'Góp ý',
+    heading: 'Medivi cần làm tốt hơn điều gì?',
+    hint: 'Hãy cho chúng tôi biết vướng mắc hoặc ý tưởng của bạn. Khi cần thêm thông tin, chúng tôi sẽ liên hệ qua số điện thoại của bạn.',
+    transactionHeading: 'Bạn gặp vấn đề gì?',
+    transaction: 'Giao dịch liên quan',
+    label: 'Nội dung',
+    placeholder: 'Nhập nội dung góp ý',
+    safety: 'Không ghi mã PIN, mã SMS hoặc số thẻ đầy đủ.',
+    required: 'Vui lòng nhập nội dung trước khi gửi',
+    tooLong: 'Vui lòng rút gọn còn {{limit}} ký tự',
+    offline: 'Kết nối lại để gửi góp ý',
+    send: 'Gửi góp ý',
+    sentTitle: 'Cảm ơn bạn',
+    sentMessage: 'Góp ý của bạn đã được gửi đến Medivi.',
+  },
+  share: {
+    message:
+      'Tôi đang trả tiền thuốc bằng Medivi, chỉ cần quét mã tại nhà thuốc là xong. Tải ứng dụng: {{url}}',
+  },
+  about: {
+    title: 'Giới thiệu',
+    tagline: 'Ví thanh toán tại nhà thuốc',
+    version: 'Phiên bản {{version}}',
+    credits: 'Nguồn dữ liệu và bản quyền',
+    map: 'Đường bờ biển và hải đảo',
+    places: 'Địa danh và trung tâm tỉnh thành',
+    banks: 'Danh sách ngân hàng',
+    typeface: 'Phông chữ',
+    icons: 'Biểu tượng',
+  },
+}
