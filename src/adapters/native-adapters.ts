@@ -1,0 +1,37 @@
+import { randomUUID } from 'expo-crypto'
+import { Linking } from 'react-native'
+
+import { nativeBiometry } from './biometry'
+import { nativeClipboard } from './clipboard'
+import { NativeDatePicker } from './date-picker'
+import { nativeDeviceIntegrity } from './device-integrity'
+import { nativeFileSharer } from './file-sharer'
+import { nativeHaptics } from './haptics'
+import { nativeKeychain } from './keychain'
+import { nativeLocation } from './location'
+import { nativeAesCipher } from './native-aes-cipher'
+import { nativeNfcReader } from './native-nfc-reader'
+import { nativeNetwork } from './network'
+import { nativePhotoPicker } from './photo-picker'
+import { nativeScanner } from './scanner'
+import { nativeSharing } from './sharing'
+import type { Adapters } from './types'
+
+export const nativeAdapters: Adapters = {
+  aesCipher: nativeAesCipher,
+  biometry: nativeBiometry,
+  clipboard: nativeClipboard,
+  createUuid: randomUUID,
+  DatePicker: NativeDatePicker,
+  deviceIntegrity: nativeDeviceIntegrity,
+  fileSharer: nativeFileSharer,
+  haptics: nativeHaptics,
+  keychain: nativeKeychain,
+  location: nativeLocation,
+  network: nativeNetwork,
+  nfcReader: nativeNfcReader,
+  openSettings: () => Linking.openSettings(),
+  photoPicker: nativePhotoPicker,
+  scanner: nativeScanner,
+  sharing: nativeSharing,
+}

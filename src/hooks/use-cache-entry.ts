@@ -1,0 +1,37 @@
+import {
+  type CacheEntry,
+  useQueryCacheStore,
+  writeCacheEntry,
+} from '@src/state/query-cache-store'
+import { useSessionStore } from '@src/state/session-store'
+
+/** Names a query. Null postpones it. */
+export type QueryKey = string | readonly unknown[] | null
+
+interface CacheBinding<Data> {
+  /** Includes the user's ID, so one user never reads another's entry. Null without a session. */
+  cacheKey: string | null
+  entry: CacheEntry<Data> | undefined
+  saveEntry: (data: Data) => void
+}
+
+/** Connects one query to its entry in the offline cache. */
+export function useCacheEntry<Data>(
+  key: QueryKey,
+  isPersisted: boolean,
+): CacheBinding<Data> {
+  const session = useSessionStore(state => state.session)
+  const cacheKey = session && key ? JSON.stringify([session.userId, key]) : null
+  const entry = useQueryCacheStore(entries =>
+    cacheKey ? (entries[cacheKey] as CacheEntry<Data>) : undefined,
+  )
+
+  function saveEntry(data: Data): void {
+    // A response that arrives after sign-out must not refill the cleared cache.
+    if (cacheKey && useSessionStore.getState().session === session) {
+      writeCacheEntry(cacheKey, isPersisted ? data : undefined)
+    }
+  }
+
+  return { cacheKey, entry, saveEntry }
+}

@@ -1,0 +1,32 @@
+import { useEffect } from 'react'
+
+import { useAdapters } from '@src/adapters/context'
+import { api } from '@src/api/client'
+import { setOffline, useIsOffline } from '@src/state/connectivity-store'
+
+export const PROBE_INTERVAL_MS = 5_000
+
+/** The API client updates the offline state from the outcome, so the result is not needed. */
+function probeServer(): void {
+  api.get('/health').catch(() => undefined)
+}
+
+/** Goes offline as soon as the phone loses its network, and probes the server until it answers. */
+export function useConnectivityMonitor(): void {
+  const { network } = useAdapters()
+  const isOffline = useIsOffline()
+
+  useEffect(
+    () =>
+      network.subscribe(isConnected =>
+        isConnected ? probeServer() : setOffline(true),
+      ),
+    [network],
+  )
+
+  useEffect(() => {
+    if (!isOffline) return
+    const timer = setInterval(probeServer, PROBE_INTERVAL_MS)
+    return () => clearInterval(timer)
+  }, [isOffline])
+}

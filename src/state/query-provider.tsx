@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { AppState } from 'react-native'
+import { SWRConfig, type SWRConfiguration } from 'swr'
+
+import { isApiError } from '@src/api/errors'
+
+import { useConnectivityStore } from './connectivity-store'
+
+const SWR_CONFIG: SWRConfiguration = {
+  provider: () => new Map(),
+  dedupingInterval: 500,
+  // A refusal would only be repeated.
+  shouldRetryOnError: error => !isApiError(error),
+  isOnline: () => !useConnectivityStore.getState().isOffline,
+  isVisible: () => AppState.currentState !== 'background',
+  initFocus: revalidate => {
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') revalidate()
+    })
+    return () => subscription.remove()
+  },
+  initReconnect: revalidate =>
+    useConnectivityStore.subscribe((state, previous) => {
+      if (previous.isOffline && !state.isOffline) revalidate()
+    }),
+}
+
+/** Makes queries refetch when the app returns to the foreground or comes back online. */
+export function QueryProvider({ children }: PropsWithChildren): ReactElement {
+  return <SWRConfig value={SWR_CONFIG}>{children}</SWRConfig>
+}
