@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto'
+
+import { nativeClipboard } from '@src/adapters/clipboard'
+import type { Adapters } from '@src/adapters/types'
+import { FakeCardReader } from '@test/fakes/fake-card-reader'
+import { nobleAesCipher } from '@test/fakes/noble-aes-cipher'
+
+import { showBanner } from './banner'
+import { BrowserDatePicker } from './date-picker'
+import { updateDevice, useDeviceStore } from './device-store'
+import { browserFileSharer } from './file-sharer'
+import { browserBiometry, browserKeychain } from './keychain'
+import { browserNetwork } from './network'
+import { createBrowserPhotoPicker } from './photo-picker'
+import { browserScanner } from './scanner'
+import { browserSharing } from './sharing'
+
+const getDevice = useDeviceStore.getState
+
+export const cardReader = new FakeCardReader()
+cardReader.availability = getDevice().nfc
+useDeviceStore.subscribe(({ nfc }) => {
+  cardReader.availability = nfc
+})
+
+export const browserAdapters: Adapters = {
+  aesCipher: nobleAesCipher,
+  biometry: browserBiometry,
+  clipboard: nativeClipboard,
+  createUuid: randomUUID,
+  DatePicker: BrowserDatePicker,
+  deviceIntegrity: { isRooted: () => getDevice().isRooted },
+  fileSharer: browserFileSharer,
+  haptics: { notify() {}, tap() {} },
+  keychain: browserKeychain,
+  location: {
+    async getCurrentPosition() {
+      const { location: status, position } = getDevice()
+      return status === 'found' ? { status, ...position } : { status }
+    },
+  },
+  network: browserNetwork,
+  nfcReader: cardReader,
+  async openSettings() {
+    updateDevice({ isCameraAllowed: true, location: 'found' })
+    showBanner('Settings', 'The camera and location are now allowed.')
+  },
+  photoPicker: createBrowserPhotoPicker(() => getDevice().isCameraAllowed),
+  scanner: browserScanner,
+  sharing: browserSharing,
+}

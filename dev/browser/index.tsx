@@ -1,0 +1,47 @@
+import '@expo/metro-runtime'
+import './preview.css'
+import './react-native-web-shims'
+
+import { registerRootComponent } from 'expo'
+import type { ReactElement } from 'react'
+
+import { setApiUrl } from '@src/api/transport'
+import { App } from '@src/app-root'
+
+import { browserAdapters } from './adapters'
+import { Banner } from './banner'
+import { API_URL } from './dev-api'
+import { useDeviceStore } from './device-store'
+import { SidePanel } from './side-panel'
+
+const DESKTOP_MIN_WIDTH = 800
+
+function PhonePreview(): ReactElement {
+  const { isRooted, nfc, biometry, showsTools } = useDeviceStore()
+  return (
+    <>
+      {/* A phone's hardware does not change while the app runs, so a change restarts the app. */}
+      <App key={[isRooted, nfc, biometry].join()} adapters={browserAdapters} />
+      {showsTools && <Banner />}
+    </>
+  )
+}
+
+/** The frame loads this page again at phone width, so the app measures a phone-sized window. */
+function DesktopPreview(): ReactElement {
+  return (
+    <main className="preview-desktop">
+      <iframe
+        title="Medivi"
+        src={window.location.href}
+        allow="clipboard-read; clipboard-write"
+      />
+      <SidePanel />
+    </main>
+  )
+}
+
+setApiUrl(API_URL)
+registerRootComponent(
+  window.innerWidth >= DESKTOP_MIN_WIDTH ? DesktopPreview : PhonePreview,
+)
