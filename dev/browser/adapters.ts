@@ -5,10 +5,12 @@ import type { Adapters } from '@src/adapters/types'
 import { FakeCardReader } from '@test/fakes/fake-card-reader'
 import { nobleAesCipher } from '@test/fakes/noble-aes-cipher'
 
+import { version } from '../../package.json'
 import { showBanner } from './banner'
 import { BrowserDatePicker } from './date-picker'
 import { updateDevice, useDeviceStore } from './device-store'
 import { browserFileSharer } from './file-sharer'
+import { popupInAppBrowser } from './in-app-browser'
 import { browserBiometry, browserKeychain } from './keychain'
 import { browserNetwork } from './network'
 import { createBrowserPhotoPicker } from './photo-picker'
@@ -25,6 +27,7 @@ useDeviceStore.subscribe(({ nfc }) => {
 
 export const browserAdapters: Adapters = {
   aesCipher: nobleAesCipher,
+  appInfo: { version, downloadUrl: 'https://medivi.example/app' },
   biometry: browserBiometry,
   clipboard: nativeClipboard,
   createUuid: randomUUID,
@@ -32,6 +35,7 @@ export const browserAdapters: Adapters = {
   deviceIntegrity: { isRooted: () => getDevice().isRooted },
   fileSharer: browserFileSharer,
   haptics: { notify() {}, tap() {} },
+  inAppBrowser: popupInAppBrowser,
   keychain: browserKeychain,
   location: {
     async getCurrentPosition() {

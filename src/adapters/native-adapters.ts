@@ -1,3 +1,4 @@
+import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import { Linking } from 'react-native'
 
@@ -10,6 +11,7 @@ import { nativeHaptics } from './haptics'
 import { nativeKeychain } from './keychain'
 import { nativeLocation } from './location'
 import { nativeAesCipher } from './native-aes-cipher'
+import { nativeInAppBrowser } from './native-in-app-browser'
 import { nativeNfcReader } from './native-nfc-reader'
 import { nativeNetwork } from './network'
 import { nativePhotoPicker } from './photo-picker'
@@ -19,6 +21,10 @@ import type { Adapters } from './types'
 
 export const nativeAdapters: Adapters = {
   aesCipher: nativeAesCipher,
+  appInfo: {
+    version: Constants.expoConfig?.version ?? '',
+    downloadUrl: Constants.expoConfig?.extra?.downloadUrl,
+  },
   biometry: nativeBiometry,
   clipboard: nativeClipboard,
   createUuid: randomUUID,
@@ -26,6 +32,7 @@ export const nativeAdapters: Adapters = {
   deviceIntegrity: nativeDeviceIntegrity,
   fileSharer: nativeFileSharer,
   haptics: nativeHaptics,
+  inAppBrowser: nativeInAppBrowser,
   keychain: nativeKeychain,
   location: nativeLocation,
   network: nativeNetwork,

@@ -7,6 +7,7 @@ import type { DatePickerProps } from './date-picker'
 import type { DeviceIntegrity } from './device-integrity'
 import type { FileSharer } from './file-sharer'
 import type { Haptics } from './haptics'
+import type { InAppBrowser } from './in-app-browser'
 import type { Keychain } from './keychain'
 import type { LocationService } from './location'
 import type { Network } from './network'
@@ -18,6 +19,7 @@ import type { Sharing } from './sharing'
 /** Everything that the app needs from the device. Each entry supplies its own implementations. */
 export interface Adapters {
   aesCipher: AesCipher
+  appInfo: { version: string; downloadUrl: string }
   biometry: Biometry
   clipboard: Clipboard
   createUuid: () => string
@@ -25,6 +27,7 @@ export interface Adapters {
   deviceIntegrity: DeviceIntegrity
   fileSharer: FileSharer
   haptics: Haptics
+  inAppBrowser: InAppBrowser
   keychain: Keychain
   location: LocationService
   network: Network

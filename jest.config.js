@@ -1,0 +1,45 @@
+// These packages ship JSX, Flow or ES modules, so Babel must transform them.
+const UNTRANSPILED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@noble',
+  '@open-draft',
+  '@react-native',
+  '@shopify',
+  'expo',
+  'jail-monkey',
+  'kdbush',
+  'lucide-react-native',
+  'nativewind',
+  'openapi-msw',
+  'otpauth',
+  'react-native',
+  'rettime',
+  'standard-navigation',
+  'supercluster',
+  'until-async',
+]
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['app', 'dev', 'src', 'test'],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    moduleNameMapper: { '^@(src|dev|test)/(.*)$': '<rootDir>/$1/$2' },
+    setupFiles: ['<rootDir>/test/support/library-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  }
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test that renders the router transforms every route.
+  testTimeout: 120_000,
+}
