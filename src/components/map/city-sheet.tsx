@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+
+import { type City, searchCities, searchProvinces } from '@src/lib/provinces'
+import { matchesSearch } from '@src/lib/search'
+
+import { type RegionChoiceProps, type RegionSection, RegionSheet } from './region-sheet'
+
+/** Offers the 63 cities, grouped under their 34 provinces. */
+export function CitySheet(props: RegionChoiceProps) {
+  const { t } = useTranslation('map')
+
+  function describeCity({ name, formerProvinceName, province }: City) {
+    const isRedundant = province.formerProvinces.length === 1 || matchesSearch(formerProvinceName, name)
+    return isRedundant ? undefined : t('province.formerName', { name: formerProvinceName })
+  }
+
+  function getSections(query: string): RegionSection[] {
+    const cities = searchCities(query)
+    return searchProvinces(query).map(province => ({
+      title: province.fullName,
+      data: cities
+        .filter(city => city.province === province)
+        .map(city => ({ code: city.code, title: city.name, subtitle: describeCity(city) })),
+    }))
+  }
+
+  return <RegionSheet {...props} getSections={getSections} />
+}

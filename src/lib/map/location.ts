@@ -1,0 +1,2 @@
+/** Why the phone gave no position. */
+export type LocationFailure = 'denied' | 'disabled' | 'timeout'
