@@ -7,6 +7,7 @@ export default {
     relative: true,
     files: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', './dev/{browser,phone}/**/*.tsx'],
   },
+  darkMode: 'class',
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type declarations are not a module
   presets: [require('nativewind/preset')],
   // On a phone each Inter weight is a font family, so `font-bold` selects a family.

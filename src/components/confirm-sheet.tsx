@@ -8,7 +8,7 @@ import { ErrorMessage } from './message'
 import { Sheet } from './sheet'
 import { Text } from './text'
 
-interface ConfirmSheetProps {
+export interface ConfirmSheetProps {
   isOpen: boolean
   icon?: LucideIcon
   title: string

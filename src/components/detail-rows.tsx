@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard'
 import Copy from 'lucide-react-native/icons/copy'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useAdapters } from '@src/adapters/context'
 import type { Tone } from '@src/theme/tones'
 
 import { IconButton, LinkButton } from './button'
@@ -21,8 +21,9 @@ export interface DetailRow {
 
 function useCopyText(): (text: string) => Promise<void> {
   const { t } = useTranslation()
+  const { clipboard } = useAdapters()
   return async text => {
-    await setStringAsync(text)
+    await clipboard.copy(text)
     showToast(t('copied'))
   }
 }

@@ -1,6 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { clsx } from 'clsx'
-import { getStringAsync } from 'expo-clipboard'
 import type { LucideIcon } from 'lucide-react-native'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
@@ -8,6 +7,7 @@ import { type ReactNode, use, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
 
+import { useAdapters } from '@src/adapters/context'
 import { colors } from '@src/theme/colors'
 
 import { IconButton, LinkButton } from './button'
@@ -58,11 +58,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation()
+  const { clipboard } = useAdapters()
   const [isFocused, setIsFocused] = useState(false)
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput
 
   async function pasteClipboard() {
-    const text = (await getStringAsync()).trim()
+    const text = (await clipboard.paste()).trim()
     if (text) inputProps.onChangeText(text)
     else showToast(t('clipboardEmpty'), 'error')
   }

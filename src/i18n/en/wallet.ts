@@ -1,1 +1,52 @@
-export const wallet = {}
+export const wallet = {
+  "tabs": {
+    "wallet": "Wallet",
+    "card": "Card",
+    "map": "Map",
+    "pharmacy": "Pharmacy",
+    "more": "More"
+  },
+  "balance": "Wallet balance",
+  "hideBalance": "Hide balance",
+  "showBalance": "Show balance",
+  "balanceUnknown": "Balance unavailable",
+  "balanceHidden": "Balance hidden",
+  "notifications": "Notifications",
+  "unreadNotifications": "Notifications, {{unreadCount}} unread",
+  "payQr": "Pay QR",
+  "transfer": "Transfer",
+  "topUpGuide": "Top-up guide",
+  "recentActivity": "Recent activity",
+  "lockedTitle": "Your wallet is locked",
+  "lockedMessage": "It can receive money but cannot pay or transfer. Write to us under More, Feedback.",
+  "info": {
+    "title": "Wallet info",
+    "active": "Active",
+    "locked": "Locked",
+    "accountNo": "Wallet number",
+    "holderName": "Holder",
+    "limits": "Spending limits",
+    "perTransaction": "Per transaction",
+    "perDay": "Per day",
+    "perMonth": "Per month",
+    "usedToday": "Used today",
+    "usedThisMonth": "Used this month",
+    "remaining": "Remaining",
+    "limitsNote": "Daily limits reset at 00:00 Vietnam time. Pending payments count; failed ones do not."
+  },
+  "topUp": {
+    "title": "Top-up guide",
+    "bankCard": "Top up with a bank card",
+    "bankCardHint": "Arrives at once, with no fee",
+    "bankTransfer": "Or make a bank transfer",
+    "qrLabel": "VietQR code for topping up your wallet",
+    "qrHint": "Scan with any banking app. Relatives can top up for you with this code.",
+    "bank": "Bank",
+    "accountNo": "Account number",
+    "holderName": "Account holder",
+    "transferNote": "Transfer note (your wallet number)",
+    "noteWarning": "Enter the note exactly. It tells us which wallet to credit.",
+    "share": "Share these details",
+    "shareText": "Top up my Medivi wallet by bank transfer\nBank: {{bankName}}\nAccount number: {{accountNo}}\nAccount holder: {{holderName}}\nTransfer note: {{transferNote}}"
+  }
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router'
+
+import { useSession } from '@src/hooks/use-session'
+import { useUser } from '@src/hooks/use-user'
+import { type MoreDestination, MoreScreen } from '@src/screens/more/more-screen'
+import { useLanguageStore } from '@src/state/language-store'
+
+const PATHS: Record<MoreDestination, string> = {
+  profile: '/profile',
+  token: '/token',
+  cardBook: '/card-book',
+  notifications: '/notifications',
+  news: '/news',
+  guides: '/guides',
+  registerPharmacy: '/pharmacies/register',
+  language: '/language',
+  feedback: '/feedback',
+  about: '/about',
+}
+
+export default function MoreRoute() {
+  return (
+    <MoreScreen
+      user={useUser().data}
+      language={useLanguageStore(state => state.language)}
+      savedCardCount={0}
+      unreadCount={0}
+      onOpen={destination => router.navigate(PATHS[destination])}
+      onShareApp={() => undefined}
+      onSignOut={useSession().signOut}
+    />
+  )
+}

@@ -1,0 +1,32 @@
+import { type Href, router, useLocalSearchParams } from 'expo-router'
+
+import type { Transaction } from '@src/api/transactions'
+import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
+import { useTransaction } from '@src/hooks/use-transactions'
+import type { FollowUp } from '@src/lib/follow-up'
+import { TransactionDetailScreen } from '@src/screens/transactions/transaction-detail-screen'
+
+function getFollowUpHref(followUp: FollowUp, { id, destRef, amount }: Transaction): Href {
+  switch (followUp) {
+    case 'continuePayment':
+      return `/bank-card/payments/${id}`
+    case 'payAgain':
+      return { pathname: '/pay', params: { pharmacyCode: destRef, amount } }
+    case 'sendAgain':
+      return { pathname: '/transfer', params: { transactionId: id } }
+  }
+}
+
+export default function TransactionDetailRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  return (
+    <TransactionDetailScreen
+      transaction={useTransaction(id)}
+      blockedReason={useMoneyBlockedReason()}
+      onFollowUp={(followUp, transaction) => router.navigate(getFollowUpHref(followUp, transaction))}
+      onShareReceipt={() => undefined}
+      onReportProblem={() => router.navigate({ pathname: '/feedback', params: { transactionId: id } })}
+      onBack={router.back}
+    />
+  )
+}

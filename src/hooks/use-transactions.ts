@@ -1,0 +1,36 @@
+import {
+  getTransaction,
+  getTransactionTotals,
+  listTransactions,
+  type StatementFilter,
+} from '@src/api/transactions'
+
+import { usePagedQuery } from './use-paged-query'
+import { useQuery } from './use-query'
+
+const RECENT_TRANSACTION_COUNT = 5
+
+function getFilterKey({ range, type }: StatementFilter): string[] {
+  return [range?.startDate ?? '', range?.endDate ?? '', type ?? '']
+}
+
+export function useRecentTransactions() {
+  return useQuery(['/transactions', 'recent'], async () => {
+    const page = await listTransactions({}, { limit: RECENT_TRANSACTION_COUNT })
+    return page.items
+  })
+}
+
+export function useStatement(filter: StatementFilter) {
+  return usePagedQuery(['/transactions', ...getFilterKey(filter)], cursor =>
+    listTransactions(filter, { cursor }),
+  )
+}
+
+export function useStatementTotals(filter: StatementFilter) {
+  return useQuery(['/transactions/totals', ...getFilterKey(filter)], () => getTransactionTotals(filter))
+}
+
+export function useTransaction(id: string) {
+  return useQuery(['/transactions', id], () => getTransaction(id))
+}
