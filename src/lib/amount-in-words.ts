@@ -5,7 +5,7 @@ interface NumberGrammar {
   currency: string
   /** Names of 1000⁰, 1000¹, 1000² and so on. */
   scales: string[]
-  spellGroup: (group: number, isLeadingGroup: boolean) => (string | undefined)[]
+  spellGroup: (group: number, isLeadingGroup: boolean) => string[]
 }
 
 const ENGLISH_BELOW_TWENTY = [
@@ -24,7 +24,7 @@ function splitDigits(group: number): [number, number, number] {
   return [Math.floor(group / 100), Math.floor(group / 10) % 10, group % 10]
 }
 
-function spellEnglishGroup(group: number): (string | undefined)[] {
+function spellEnglishGroup(group: number): string[] {
   const [hundreds, tens, units] = splitDigits(group)
   const words = hundreds > 0 ? [ENGLISH_BELOW_TWENTY[hundreds], 'hundred'] : []
   if (tens < 2) return [...words, ENGLISH_BELOW_TWENTY[group % 100]]
@@ -32,7 +32,7 @@ function spellEnglishGroup(group: number): (string | undefined)[] {
   return [...words, `${ENGLISH_TENS[tens]}${unitsSuffix}`]
 }
 
-function spellVietnameseUnits(tens: number, units: number): string | undefined {
+function spellVietnameseUnits(tens: number, units: number): string {
   if (units === 1 && tens > 1) return 'mốt'
   if (units === 5 && tens > 0) return 'lăm'
   return VIETNAMESE_DIGITS[units]
@@ -41,7 +41,7 @@ function spellVietnameseUnits(tens: number, units: number): string | undefined {
 function spellVietnameseGroup(
   group: number,
   isLeadingGroup: boolean,
-): (string | undefined)[] {
+): string[] {
   const [hundreds, tens, units] = splitDigits(group)
   // After the leading group a zero in the hundreds is spoken: "không trăm".
   const hasHundreds = hundreds > 0 || !isLeadingGroup
@@ -71,7 +71,7 @@ const GRAMMARS: Record<Language, NumberGrammar> = {
 /** Spells an `amount` from 0 to 999,999,999,999: "Ba trăm nghìn đồng". */
 export function formatAmountInWords(amount: number, language: Language): string {
   const { zero, currency, scales, spellGroup } = GRAMMARS[language]
-  const words: (string | undefined)[] = amount === 0 ? [zero] : []
+  const words: string[] = amount === 0 ? [zero] : []
   for (let exponent = scales.length - 1; exponent >= 0; exponent--) {
     const group = Math.floor(amount / 1000 ** exponent) % 1000
     if (group > 0) {
