@@ -5,7 +5,11 @@ import { colors } from './src/theme/colors'
 export default {
   content: {
     relative: true,
-    files: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', './dev/{browser,phone}/**/*.tsx'],
+    files: [
+      './app/**/*.tsx',
+      './src/**/*.{ts,tsx}',
+      './dev/{browser,phone}/**/*.tsx',
+    ],
   },
   darkMode: 'class',
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type declarations are not a module

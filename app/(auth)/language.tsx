@@ -5,5 +5,11 @@ import { useLanguageStore } from '@src/state/language-store'
 
 export default function LanguageRoute() {
   const { language, setLanguage } = useLanguageStore()
-  return <LanguageScreen language={language} onChange={setLanguage} onBack={router.back} />
+  return (
+    <LanguageScreen
+      language={language}
+      onChange={setLanguage}
+      onBack={router.back}
+    />
+  )
 }

@@ -15,6 +15,8 @@ export function getUser(): Promise<User> {
   return api.get('/me')
 }
 
-export function updateUser(changes: Partial<Pick<User, 'fullName' | 'language'>>): Promise<User> {
+export function updateUser(
+  changes: Partial<Pick<User, 'fullName' | 'language'>>,
+): Promise<User> {
   return api.patch('/me', { body: changes })
 }

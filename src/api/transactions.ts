@@ -11,11 +11,17 @@ export interface StatementFilter {
   type?: Transaction['type']
 }
 
-export function listTransactions({ range, type }: StatementFilter, page: { cursor?: string; limit?: number }) {
+export function listTransactions(
+  { range, type }: StatementFilter,
+  page: { cursor?: string; limit?: number },
+) {
   return api.get('/transactions', { query: { ...range, type, ...page } })
 }
 
-export function getTransactionTotals({ range, type }: StatementFilter): Promise<TransactionTotals> {
+export function getTransactionTotals({
+  range,
+  type,
+}: StatementFilter): Promise<TransactionTotals> {
   return api.get('/transactions/totals', { query: { ...range, type } })
 }
 

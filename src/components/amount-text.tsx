@@ -19,10 +19,17 @@ interface AmountTextProps {
 }
 
 /** A large amount with a smaller currency symbol, on one line. */
-export function AmountText({ amount, variant = 'amount', tone, sign = '', className }: AmountTextProps) {
+export function AmountText({
+  amount,
+  variant = 'amount',
+  tone,
+  sign = '',
+  className,
+}: AmountTextProps) {
   const { formatNumber } = useFormatters()
   const { width } = useWindowDimensions()
-  const needsSmallerSize = variant === 'hero' && (amount >= LONG_AMOUNT || width < NARROW_SCREEN_WIDTH)
+  const needsSmallerSize =
+    variant === 'hero' && (amount >= LONG_AMOUNT || width < NARROW_SCREEN_WIDTH)
   return (
     <Text
       variant={needsSmallerSize ? 'amount' : variant}
@@ -33,7 +40,12 @@ export function AmountText({ amount, variant = 'amount', tone, sign = '', classN
       className={className}
     >
       {`${sign}${formatNumber(amount)} `}
-      <Text variant="title" tone={tone} maxFontSizeMultiplier={1.15} style={{ lineHeight: undefined }}>
+      <Text
+        variant="title"
+        tone={tone}
+        maxFontSizeMultiplier={1.15}
+        style={{ lineHeight: undefined }}
+      >
         {CURRENCY_SYMBOL}
       </Text>
     </Text>

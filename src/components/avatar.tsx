@@ -21,10 +21,18 @@ export function Avatar({ name, size = 40, fill = 'neutral' }: AvatarProps) {
   return (
     <View
       aria-hidden
-      className={clsx('items-center justify-center rounded-full', fills[fill].className)}
+      className={clsx(
+        'items-center justify-center rounded-full',
+        fills[fill].className,
+      )}
       style={{ width: size, height: size }}
     >
-      <Text variant={size > 48 ? 'heading' : 'small'} weight="semibold" tone={fills[fill].tone} allowFontScaling={false}>
+      <Text
+        variant={size > 48 ? 'heading' : 'small'}
+        weight="semibold"
+        tone={fills[fill].tone}
+        allowFontScaling={false}
+      >
         {initials}
       </Text>
     </View>
@@ -34,8 +42,16 @@ export function Avatar({ name, size = 40, fill = 'neutral' }: AvatarProps) {
 /** A bank's short code, in place of its logo. */
 export function Monogram({ text }: { text: string }) {
   return (
-    <View aria-hidden className="h-7 min-w-12 items-center justify-center rounded-md bg-primary-100 px-1">
-      <Text variant="caption" weight="bold" tone="primaryStrong" allowFontScaling={false}>
+    <View
+      aria-hidden
+      className="h-7 min-w-12 items-center justify-center rounded-md bg-primary-100 px-1"
+    >
+      <Text
+        variant="caption"
+        weight="bold"
+        tone="primaryStrong"
+        allowFontScaling={false}
+      >
         {text}
       </Text>
     </View>

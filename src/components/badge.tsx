@@ -15,8 +15,19 @@ interface BadgeProps {
 /** In a column, pass `className="self-start"` so that it does not stretch. */
 export function Badge({ label, fill = 'neutral', className }: BadgeProps) {
   return (
-    <View className={clsx('rounded-full px-2 py-0.5', fills[fill].className, className)}>
-      <Text variant="caption" weight="semibold" tone={fills[fill].tone} numberOfLines={1}>
+    <View
+      className={clsx(
+        'rounded-full px-2 py-0.5',
+        fills[fill].className,
+        className,
+      )}
+    >
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone={fills[fill].tone}
+        numberOfLines={1}
+      >
         {label}
       </Text>
     </View>
@@ -28,7 +39,12 @@ const MAX_SHOWN_COUNT = 99
 /** Renders nothing for a `count` of 0. */
 export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null
-  return <Badge fill="solid" label={count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count)} />
+  return (
+    <Badge
+      fill="solid"
+      label={count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count)}
+    />
+  )
 }
 
 const STATUS_FILLS = {

@@ -8,7 +8,10 @@ import { Icon } from './icon'
 import { Text } from './text'
 
 const VARIANTS = {
-  primary: { className: 'bg-primary-500 active:bg-primary-600', tone: 'inverse' },
+  primary: {
+    className: 'bg-primary-500 active:bg-primary-600',
+    tone: 'inverse',
+  },
   secondary: { className: 'bg-gray-50 active:bg-gray-100', tone: 'default' },
   ghost: { className: 'active:bg-primary-50', tone: 'primary' },
   danger: { className: 'bg-error-600 active:opacity-80', tone: 'inverse' },
@@ -91,7 +94,12 @@ export function LinkButton({
       )}
     >
       {icon && <Icon icon={icon} size={16} tone={currentTone} />}
-      <Text variant="small" weight="semibold" tone={currentTone} className="shrink">
+      <Text
+        variant="small"
+        weight="semibold"
+        tone={currentTone}
+        className="shrink"
+      >
         {label}
       </Text>
     </Pressable>
@@ -120,7 +128,10 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx('h-11 w-11 items-center justify-center rounded-full active:bg-black/10', className)}
+      className={clsx(
+        'h-11 w-11 items-center justify-center rounded-full active:bg-black/10',
+        className,
+      )}
     >
       <Icon icon={icon} size={size} tone={isDisabled ? 'disabled' : tone} />
     </Pressable>

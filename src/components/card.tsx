@@ -16,7 +16,12 @@ interface CardProps {
   children: ReactNode
 }
 
-export function Card({ variant = 'outlined', hasRows = false, className, children }: CardProps) {
+export function Card({
+  variant = 'outlined',
+  hasRows = false,
+  className,
+  children,
+}: CardProps) {
   return (
     <View
       className={clsx(

@@ -36,7 +36,9 @@ export function Chip({
       <View
         className={clsx(
           'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
-          isSelected ? 'border-primary-500 bg-primary-500' : 'border-gray-200 bg-white',
+          isSelected
+            ? 'border-primary-500 bg-primary-500'
+            : 'border-gray-200 bg-white',
         )}
       >
         {icon && <Icon icon={icon} size={16} tone={tone} />}

@@ -39,7 +39,13 @@ export function ConfirmSheet({
   return (
     <Sheet isOpen={isOpen} isDismissible={!isLoading} onClose={onClose}>
       <View className="items-center gap-2 pt-2">
-        {icon && <IconCircle icon={icon} size={56} fill={isDestructive ? 'error' : 'primary'} />}
+        {icon && (
+          <IconCircle
+            icon={icon}
+            size={56}
+            fill={isDestructive ? 'error' : 'primary'}
+          />
+        )}
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>
@@ -55,7 +61,12 @@ export function ConfirmSheet({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-        <Button variant="secondary" label={cancelLabel ?? t('cancel')} isDisabled={isLoading} onPress={onClose} />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('cancel')}
+          isDisabled={isLoading}
+          onPress={onClose}
+        />
       </View>
     </Sheet>
   )

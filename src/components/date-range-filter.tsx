@@ -31,14 +31,25 @@ interface DateRangeFilterProps {
 }
 
 /** A chip that opens a sheet of common periods and a custom range. */
-export function DateRangeFilter({ value, onChange, canBeAllTime = false }: DateRangeFilterProps) {
+export function DateRangeFilter({
+  value,
+  onChange,
+  canBeAllTime = false,
+}: DateRangeFilterProps) {
   const { t } = useTranslation()
   const { language } = useFormatters()
   const [step, setStep] = useState<'closed' | 'periods' | 'custom'>('closed')
 
   const period: Period = value ? (findPreset(value) ?? 'custom') : 'allTime'
-  const label = value && period === 'custom' ? formatDateRange(value, language) : t(`dateRange.${period}`)
-  const periods: Period[] = [...(canBeAllTime ? (['allTime'] as const) : []), ...DATE_RANGE_PRESETS, 'custom']
+  const label =
+    value && period === 'custom'
+      ? formatDateRange(value, language)
+      : t(`dateRange.${period}`)
+  const periods: Period[] = [
+    ...(canBeAllTime ? (['allTime'] as const) : []),
+    ...DATE_RANGE_PRESETS,
+    'custom',
+  ]
 
   function applyRange(range: DateRange | undefined) {
     setStep('closed')
@@ -47,7 +58,10 @@ export function DateRangeFilter({ value, onChange, canBeAllTime = false }: DateR
 
   function selectPeriod(nextPeriod: Period) {
     if (nextPeriod === 'custom') setStep('custom')
-    else applyRange(nextPeriod === 'allTime' ? undefined : getPresetRange(nextPeriod))
+    else
+      applyRange(
+        nextPeriod === 'allTime' ? undefined : getPresetRange(nextPeriod),
+      )
   }
 
   return (
@@ -59,12 +73,22 @@ export function DateRangeFilter({ value, onChange, canBeAllTime = false }: DateR
         isSelected={canBeAllTime && value !== undefined}
         onPress={() => setStep('periods')}
       />
-      <Sheet isOpen={step !== 'closed'} title={t('dateRange.title')} onClose={() => setStep('closed')}>
+      <Sheet
+        isOpen={step !== 'closed'}
+        title={t('dateRange.title')}
+        onClose={() => setStep('closed')}
+      >
         {step === 'custom' ? (
-          <CustomRangeForm initialRange={value ?? getPresetRange('thisMonth')} onApply={applyRange} />
+          <CustomRangeForm
+            initialRange={value ?? getPresetRange('thisMonth')}
+            onApply={applyRange}
+          />
         ) : (
           <OptionList
-            options={periods.map(option => ({ value: option, label: t(`dateRange.${option}`) }))}
+            options={periods.map(option => ({
+              value: option,
+              label: t(`dateRange.${option}`),
+            }))}
             value={period}
             onChange={selectPeriod}
           />
@@ -87,13 +111,20 @@ function CustomRangeForm({ initialRange, onApply }: CustomRangeFormProps) {
   function changeDate(field: keyof DateRange, date: string) {
     const nextRange = { ...range, [field]: date }
     // Moving one end past the other takes the other along, so the range is never reversed.
-    setRange(nextRange.startDate <= nextRange.endDate ? nextRange : { startDate: date, endDate: date })
+    setRange(
+      nextRange.startDate <= nextRange.endDate
+        ? nextRange
+        : { startDate: date, endDate: date },
+    )
   }
 
   return (
     <>
       {(['startDate', 'endDate'] as const).map(field => (
-        <View key={field} className="min-h-12 flex-row items-center justify-between gap-4">
+        <View
+          key={field}
+          className="min-h-12 flex-row items-center justify-between gap-4"
+        >
           <Text weight="medium">{t(`dateRange.${field}`)}</Text>
           <DatePicker
             label={t(`dateRange.${field}`)}

@@ -18,7 +18,13 @@ interface EmptyStateProps {
   action?: { label: string; onPress: () => void }
 }
 
-export function EmptyState({ icon, fill, title, hint, action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  fill,
+  title,
+  hint,
+  action,
+}: EmptyStateProps) {
   return (
     <View className="items-center px-4 py-8">
       <IconCircle icon={icon} size={64} fill={fill} />
@@ -26,11 +32,17 @@ export function EmptyState({ icon, fill, title, hint, action }: EmptyStateProps)
         {title}
       </Text>
       {hint !== undefined && (
-        <Text variant="small" tone="secondary" className="mt-1 max-w-[300px] text-center">
+        <Text
+          variant="small"
+          tone="secondary"
+          className="mt-1 max-w-[300px] text-center"
+        >
           {hint}
         </Text>
       )}
-      {action && <Button variant="secondary" className="mt-5 min-w-40" {...action} />}
+      {action && (
+        <Button variant="secondary" className="mt-5 min-w-40" {...action} />
+      )}
     </View>
   )
 }
@@ -41,12 +53,28 @@ interface ErrorStateProps {
   onRetry: () => void
 }
 
-export function ErrorState({ message, isOffline = false, onRetry }: ErrorStateProps) {
+export function ErrorState({
+  message,
+  isOffline = false,
+  onRetry,
+}: ErrorStateProps) {
   const { t } = useTranslation()
   const action = { label: t('retry'), onPress: onRetry }
   return isOffline ? (
-    <EmptyState icon={WifiOff} fill="pending" title={t('offline.title')} hint={t('offline.noData')} action={action} />
+    <EmptyState
+      icon={WifiOff}
+      fill="pending"
+      title={t('offline.title')}
+      hint={t('offline.noData')}
+      action={action}
+    />
   ) : (
-    <EmptyState icon={CircleAlert} fill="error" title={t('errorTitle')} hint={message} action={action} />
+    <EmptyState
+      icon={CircleAlert}
+      fill="error"
+      title={t('errorTitle')}
+      hint={message}
+      action={action}
+    />
   )
 }

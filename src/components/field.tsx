@@ -53,7 +53,10 @@ export function Field({
   )
 }
 
-export function getFieldBoxClassName(hasError: boolean, isFocused = false): string {
+export function getFieldBoxClassName(
+  hasError: boolean,
+  isFocused = false,
+): string {
   const idleClassName = isFocused ? 'border-primary-500' : 'border-gray-200'
   return clsx(
     'min-h-12 flex-row items-center gap-2 rounded-control border px-3',
@@ -92,7 +95,10 @@ export function SelectField({
         )}
       >
         {leading}
-        <Text tone={value === undefined ? 'secondary' : 'default'} className="flex-1">
+        <Text
+          tone={value === undefined ? 'secondary' : 'default'}
+          className="flex-1"
+        >
           {value ?? placeholder}
         </Text>
         {!isDisabled && <Icon icon={ChevronDown} tone="secondary" />}

@@ -18,17 +18,43 @@ export interface HeaderProps {
   headerAction?: ReactNode
 }
 
-export function Header({ title, onBack, onClose, headerAction, tone }: HeaderProps & { tone?: Tone }) {
+export function Header({
+  title,
+  onBack,
+  onClose,
+  headerAction,
+  tone,
+}: HeaderProps & { tone?: Tone }) {
   const { t } = useTranslation()
   return (
     <View className="min-h-14 flex-row items-center px-1.5">
       <View className="min-w-11 flex-row">
-        {onBack && <IconButton icon={ArrowLeft} label={t('back')} tone={tone} onPress={onBack} />}
-        {onClose && <IconButton icon={X} label={t('close')} tone={tone} onPress={onClose} />}
+        {onBack && (
+          <IconButton
+            icon={ArrowLeft}
+            label={t('back')}
+            tone={tone}
+            onPress={onBack}
+          />
+        )}
+        {onClose && (
+          <IconButton
+            icon={X}
+            label={t('close')}
+            tone={tone}
+            onPress={onClose}
+          />
+        )}
       </View>
       <View className="flex-1 px-1">
         {title !== undefined && (
-          <Text role="heading" variant="heading" tone={tone} numberOfLines={2} className="text-center">
+          <Text
+            role="heading"
+            variant="heading"
+            tone={tone}
+            numberOfLines={2}
+            className="text-center"
+          >
             {title}
           </Text>
         )}

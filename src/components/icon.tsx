@@ -26,13 +26,24 @@ interface IconCircleProps {
   fill?: Fill
 }
 
-export function IconCircle({ icon, size = 40, fill = 'primary' }: IconCircleProps) {
+export function IconCircle({
+  icon,
+  size = 40,
+  fill = 'primary',
+}: IconCircleProps) {
   return (
     <View
-      className={clsx('items-center justify-center rounded-full', fills[fill].className)}
+      className={clsx(
+        'items-center justify-center rounded-full',
+        fills[fill].className,
+      )}
       style={{ width: size, height: size }}
     >
-      <Icon icon={icon} size={Math.max(20, Math.round(size * 0.45))} tone={fills[fill].tone} />
+      <Icon
+        icon={icon}
+        size={Math.max(20, Math.round(size * 0.45))}
+        tone={fills[fill].tone}
+      />
     </View>
   )
 }

@@ -25,7 +25,11 @@ export function LimitCard({ label, limit, usage }: LimitCardProps) {
       </View>
       {usage && (
         <>
-          <ProgressBar value={usage.amount} maximum={limit} label={usage.label} />
+          <ProgressBar
+            value={usage.amount}
+            maximum={limit}
+            label={usage.label}
+          />
           <View className="flex-row justify-between gap-3">
             <View className="shrink">
               <Text variant="small" tone="secondary">

@@ -64,7 +64,11 @@ export function ListRow({
       {leading}
       <RowText {...textProps} />
       {value ? (
-        <Text variant="small" tone="secondary" className="max-w-[50%] text-right">
+        <Text
+          variant="small"
+          tone="secondary"
+          className="max-w-[50%] text-right"
+        >
           {value}
         </Text>
       ) : null}
@@ -79,19 +83,31 @@ export function ListRow({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx(className, 'active:bg-black/5', isDisabled && 'opacity-60')}
+      className={clsx(
+        className,
+        'active:bg-black/5',
+        isDisabled && 'opacity-60',
+      )}
     >
       {content}
     </Pressable>
   )
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'leading' | 'isDisabled'
+> {
   value: boolean
   onChange: (value: boolean) => void
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps) {
   return (
     <ListRow
       {...rowProps}

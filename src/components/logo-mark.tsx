@@ -17,7 +17,15 @@ export function LogoMark({ size = 28, isInverse = false }: LogoMarkProps) {
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 56 56">
         <Rect width={56} height={56} rx={16} fill={background} />
-        <Rect x={21} y={11} width={14} height={34} rx={7} fill={foreground} opacity={0.55} />
+        <Rect
+          x={21}
+          y={11}
+          width={14}
+          height={34}
+          rx={7}
+          fill={foreground}
+          opacity={0.55}
+        />
         <Rect x={11} y={21} width={34} height={14} rx={7} fill={foreground} />
       </Svg>
     </View>

@@ -18,7 +18,11 @@ export function ErrorMessage({ message, isCentered = false }: MessageProps) {
   useAnnouncement(message)
   if (!message) return null
   return (
-    <View accessible role="alert" className={clsx('flex-row gap-1.5', isCentered && 'justify-center')}>
+    <View
+      accessible
+      role="alert"
+      className={clsx('flex-row gap-1.5', isCentered && 'justify-center')}
+    >
       <View className="pt-0.5">
         <Icon icon={CircleAlert} size={16} tone="error" />
       </View>
@@ -30,12 +34,22 @@ export function ErrorMessage({ message, isCentered = false }: MessageProps) {
 }
 
 /** A quiet line above a button, such as the reason it is disabled. */
-export function Footnote({ message, icon }: { message: string | undefined; icon?: LucideIcon }) {
+export function Footnote({
+  message,
+  icon,
+}: {
+  message: string | undefined
+  icon?: LucideIcon
+}) {
   if (!message) return null
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       {icon && <Icon icon={icon} size={16} tone="secondary" />}
-      <Text variant="small" tone="secondary" className={clsx('shrink', !icon && 'text-center')}>
+      <Text
+        variant="small"
+        tone="secondary"
+        className={clsx('shrink', !icon && 'text-center')}
+      >
         {message}
       </Text>
     </View>

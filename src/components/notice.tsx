@@ -33,10 +33,18 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void }
 }
 
-export function Notice({ fill = 'info', icon = DEFAULT_ICONS[fill], title, message, action }: NoticeProps) {
+export function Notice({
+  fill = 'info',
+  icon = DEFAULT_ICONS[fill],
+  title,
+  message,
+  action,
+}: NoticeProps) {
   const { className, tone } = fills[fill]
   useAnnouncement(fill === 'error' ? message : undefined)
-  const actionButton = action && <LinkButton {...action} tone={tone} className="-my-3 self-start" />
+  const actionButton = action && (
+    <LinkButton {...action} tone={tone} className="-my-3 self-start" />
+  )
   return (
     <View className={clsx('flex-row gap-2.5 rounded-card p-3', className)}>
       <Icon icon={icon} tone={tone} />
@@ -50,7 +58,9 @@ export function Notice({ fill = 'info', icon = DEFAULT_ICONS[fill], title, messa
           </View>
         )}
         <Text variant="small">{message}</Text>
-        {title === undefined && action && <View className="pt-1.5">{actionButton}</View>}
+        {title === undefined && action && (
+          <View className="pt-1.5">{actionButton}</View>
+        )}
       </View>
     </View>
   )

@@ -23,7 +23,11 @@ interface OptionListProps<Value extends string> {
 }
 
 /** A short single-choice list. */
-export function OptionList<Value extends string>({ options, value, onChange }: OptionListProps<Value>) {
+export function OptionList<Value extends string>({
+  options,
+  value,
+  onChange,
+}: OptionListProps<Value>) {
   return (
     <View role="radiogroup">
       {options.map(option => {
@@ -40,9 +44,18 @@ export function OptionList<Value extends string>({ options, value, onChange }: O
               option.isDisabled && 'opacity-60',
             )}
           >
-            {option.icon && <IconCircle icon={option.icon} fill={option.isDisabled ? 'neutral' : 'primary'} />}
+            {option.icon && (
+              <IconCircle
+                icon={option.icon}
+                fill={option.isDisabled ? 'neutral' : 'primary'}
+              />
+            )}
             <RowText title={option.label} subtitle={option.description} />
-            <Icon icon={isChecked ? CircleCheck : Circle} size={22} tone={isChecked ? 'primary' : 'disabled'} />
+            <Icon
+              icon={isChecked ? CircleCheck : Circle}
+              size={22}
+              tone={isChecked ? 'primary' : 'disabled'}
+            />
           </Pressable>
         )
       })}
@@ -50,7 +63,9 @@ export function OptionList<Value extends string>({ options, value, onChange }: O
   )
 }
 
-interface OptionSheetProps<Value extends string> extends OptionListProps<Value> {
+interface OptionSheetProps<
+  Value extends string,
+> extends OptionListProps<Value> {
   isOpen: boolean
   title: string
   onClose: () => void

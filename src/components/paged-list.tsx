@@ -39,7 +39,8 @@ export function PagedList<Item extends { id: string | number }>({
     if (!getTimestamp) return null
     const date = getVietnamDate(getTimestamp(item))
     const previousItem = query.data?.[index - 1]
-    if (previousItem && getVietnamDate(getTimestamp(previousItem)) === date) return null
+    if (previousItem && getVietnamDate(getTimestamp(previousItem)) === date)
+      return null
     return (
       <View className={previousItem ? 'pt-4' : 'pt-1'}>
         <GroupLabel title={formatDayHeader(date)} />
@@ -65,12 +66,18 @@ export function PagedList<Item extends { id: string | number }>({
       }
       ListEmptyComponent={
         <View className="px-4">
-          {query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
+          {query.data ? (
+            emptyState
+          ) : (
+            <QueryPlaceholder query={query} skeleton={skeleton} />
+          )}
         </View>
       }
       ListFooterComponent={
         <View className="px-4 pb-4">
-          {query.isLoadingNextPage && !hasFailed && <ListSkeleton rowCount={2} />}
+          {query.isLoadingNextPage && !hasFailed && (
+            <ListSkeleton rowCount={2} />
+          )}
           {query.hasNextPage && hasFailed && <StaleDataBanner query={query} />}
         </View>
       }

@@ -8,7 +8,8 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ value, maximum, label }: ProgressBarProps) {
-  const percent = maximum > 0 ? Math.min(100, Math.ceil((value / maximum) * 100)) : 100
+  const percent =
+    maximum > 0 ? Math.min(100, Math.ceil((value / maximum) * 100)) : 100
   return (
     <View
       accessible
@@ -19,7 +20,10 @@ export function ProgressBar({ value, maximum, label }: ProgressBarProps) {
       aria-valuenow={percent}
       className="h-2 overflow-hidden rounded-full bg-gray-100"
     >
-      <View className="h-full rounded-full bg-primary-500" style={{ width: `${percent}%` }} />
+      <View
+        className="h-full rounded-full bg-primary-500"
+        style={{ width: `${percent}%` }}
+      />
     </View>
   )
 }

@@ -12,7 +12,12 @@ interface QrCodeProps {
 
 export function QrCode({ value, label, size = 200 }: QrCodeProps) {
   return (
-    <View accessible role="img" aria-label={label} className="self-center rounded-card bg-white p-4">
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="self-center rounded-card bg-white p-4"
+    >
       <QRCodeSvg value={value} size={size} color={colors.gray[900]} />
     </View>
   )

@@ -16,7 +16,13 @@ interface QuickActionProps {
 }
 
 /** A round action with its label below. Several share a row equally. */
-export function QuickAction({ icon, label, fill = 'solid', isDisabled = false, onPress }: QuickActionProps) {
+export function QuickAction({
+  icon,
+  label,
+  fill = 'solid',
+  isDisabled = false,
+  onPress,
+}: QuickActionProps) {
   return (
     <Pressable
       role="button"
@@ -31,9 +37,18 @@ export function QuickAction({ icon, label, fill = 'solid', isDisabled = false, o
           isDisabled ? 'bg-black/10' : fills[fill].className,
         )}
       >
-        <Icon icon={icon} size={24} tone={isDisabled ? 'secondary' : fills[fill].tone} />
+        <Icon
+          icon={icon}
+          size={24}
+          tone={isDisabled ? 'secondary' : fills[fill].tone}
+        />
       </View>
-      <Text variant="small" weight="medium" tone={isDisabled ? 'secondary' : 'default'} className="text-center">
+      <Text
+        variant="small"
+        weight="medium"
+        tone={isDisabled ? 'secondary' : 'default'}
+        className="text-center"
+      >
         {label}
       </Text>
     </Pressable>

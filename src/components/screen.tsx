@@ -33,7 +33,10 @@ export function Screen({
   return (
     <View
       className="flex-1 bg-white"
-      style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: isTab ? 0 : insets.bottom,
+      }}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header ?? <Header {...headerProps} />}

@@ -23,14 +23,23 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
 /** The small grey heading of a menu group or of a day in a list. */
 export function GroupLabel({ title }: { title: string }) {
   return (
-    <Text role="heading" variant="small" weight="semibold" tone="secondary" className="pb-1">
+    <Text
+      role="heading"
+      variant="small"
+      weight="semibold"
+      tone="secondary"
+      className="pb-1"
+    >
       {title}
     </Text>
   )
 }
 
 /** Keeps a heading and its rows together, without the gap that a `Screen` puts between children. */
-export function Section({ children, ...headerProps }: SectionHeaderProps & { children: ReactNode }) {
+export function Section({
+  children,
+  ...headerProps
+}: SectionHeaderProps & { children: ReactNode }) {
   return (
     <View>
       <SectionHeader {...headerProps} />

@@ -5,7 +5,13 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
-import { createContext, type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
+import {
+  createContext,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -61,7 +67,9 @@ function OpenSheet({
   useEffect(() => {
     Keyboard.dismiss()
     modalRef.current?.present()
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
+    )
     return () => subscription.remove()
   }, [])
 
@@ -75,7 +83,13 @@ function OpenSheet({
       <Text role="heading" variant="heading" className="flex-1">
         {title}
       </Text>
-      <IconButton icon={X} tone="secondary" label={t('close')} isDisabled={!isDismissible} onPress={onClose} />
+      <IconButton
+        icon={X}
+        tone="secondary"
+        label={t('close')}
+        isDisabled={!isDismissible}
+        onPress={onClose}
+      />
     </View>
   )
 
@@ -97,13 +111,22 @@ function OpenSheet({
     >
       <IsInSheetContext value>
         {isTall ? (
-          <View aria-modal role="dialog" className="flex-1" style={{ paddingBottom: insets.bottom }}>
+          <View
+            aria-modal
+            role="dialog"
+            className="flex-1"
+            style={{ paddingBottom: insets.bottom }}
+          >
             {titleRow}
             {children}
           </View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View aria-modal role="dialog" style={{ paddingBottom: insets.bottom }}>
+            <View
+              aria-modal
+              role="dialog"
+              style={{ paddingBottom: insets.bottom }}
+            >
               {titleRow}
               <View className="gap-4 px-4 pb-4">{children}</View>
             </View>
@@ -114,12 +137,21 @@ function OpenSheet({
   )
 }
 
-const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, opacity: 0.4, accessible: false }
+const BACKDROP_PROPS = {
+  appearsOnIndex: 0,
+  disappearsOnIndex: -1,
+  opacity: 0.4,
+  accessible: false,
+}
 
 function DismissingBackdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="close" />
+  return (
+    <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="close" />
+  )
 }
 
 function InertBackdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="none" />
+  return (
+    <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="none" />
+  )
 }

@@ -2,15 +2,34 @@ import { clsx } from 'clsx'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
 
 /** A grey block. `className` gives its size and radius. */
 export function Skeleton({ className }: { className: string }) {
-  return <View className={clsx('bg-black/[0.07]', !className.includes('rounded') && 'rounded-md', className)} />
+  return (
+    <View
+      className={clsx(
+        'bg-black/[0.07]',
+        !className.includes('rounded') && 'rounded-md',
+        className,
+      )}
+    />
+  )
 }
 
 /** Pulses the `Skeleton` blocks inside it and reads as "Loading". Reduced motion stops the pulse. */
-export function SkeletonGroup({ children, className }: { children: ReactNode; className?: string }) {
+export function SkeletonGroup({
+  children,
+  className,
+}: {
+  children: ReactNode
+  className?: string
+}) {
   const { t } = useTranslation()
   const opacity = useSharedValue(1)
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
@@ -19,7 +38,12 @@ export function SkeletonGroup({ children, className }: { children: ReactNode; cl
   }, [opacity])
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={pulseStyle}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={pulseStyle}
+    >
       <View className={className}>{children}</View>
     </Animated.View>
   )

@@ -21,7 +21,11 @@ interface TabBarProps {
 export function TabBar({ items, selectedName, onSelect }: TabBarProps) {
   const insets = useSafeAreaInsets()
   return (
-    <View role="tablist" className="flex-row border-t border-gray-100 bg-white" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="tablist"
+      className="flex-row border-t border-gray-100 bg-white"
+      style={{ paddingBottom: insets.bottom }}
+    >
       {items.map(({ name, label, icon }) => {
         const isSelected = name === selectedName
         const tone = isSelected ? 'primary' : 'secondary'
@@ -35,10 +39,22 @@ export function TabBar({ items, selectedName, onSelect }: TabBarProps) {
             className="flex-1 items-center gap-0.5 py-1.5 active:opacity-60"
           >
             {/* Android drops the radius when a view gains its first background, so both states have one. */}
-            <View className={clsx('h-[30px] w-14 items-center justify-center rounded-full', isSelected ? 'bg-primary-100' : 'bg-white')}>
+            <View
+              className={clsx(
+                'h-[30px] w-14 items-center justify-center rounded-full',
+                isSelected ? 'bg-primary-100' : 'bg-white',
+              )}
+            >
               <Icon icon={icon} size={22} tone={tone} />
             </View>
-            <Text variant="caption" weight={isSelected ? 'semibold' : 'medium'} tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="caption"
+              weight={isSelected ? 'semibold' : 'medium'}
+              tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {label}
             </Text>
           </Pressable>

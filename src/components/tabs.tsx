@@ -9,7 +9,11 @@ interface TabsProps<Value extends string> {
   onChange: (value: Value) => void
 }
 
-export function SegmentedControl<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: TabsProps<Value>) {
   return (
     <View role="tablist" className="flex-row rounded-[10px] bg-gray-100">
       {options.map(option => {
@@ -22,7 +26,12 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             onPress={() => onChange(option.value)}
             className="min-h-11 flex-1 p-[3px] active:opacity-70"
           >
-            <View className={clsx('grow justify-center rounded-control px-2 py-1', isSelected && 'bg-white')}>
+            <View
+              className={clsx(
+                'grow justify-center rounded-control px-2 py-1',
+                isSelected && 'bg-white',
+              )}
+            >
               <Text
                 variant="small"
                 weight={isSelected ? 'semibold' : 'medium'}
@@ -40,9 +49,16 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 }
 
 /** Underlined tabs below a title. They span the screen and bring their own gutter. */
-export function TopTabs<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
+export function TopTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: TabsProps<Value>) {
   return (
-    <View role="tablist" className="flex-row gap-6 border-b border-gray-100 px-4">
+    <View
+      role="tablist"
+      className="flex-row gap-6 border-b border-gray-100 px-4"
+    >
       {options.map(option => {
         const isSelected = option.value === value
         return (
@@ -56,7 +72,10 @@ export function TopTabs<Value extends string>({ options, value, onChange }: Tabs
               isSelected ? 'border-primary-500' : 'border-transparent',
             )}
           >
-            <Text weight={isSelected ? 'semibold' : 'medium'} tone={isSelected ? 'primary' : 'secondary'}>
+            <Text
+              weight={isSelected ? 'semibold' : 'medium'}
+              tone={isSelected ? 'primary' : 'secondary'}
+            >
               {option.label}
             </Text>
           </Pressable>

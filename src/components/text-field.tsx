@@ -33,7 +33,8 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 132, textAlignVertical: 'top' },
 })
 
-interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'className'> {
+interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style' | 'className'> {
   value: string
   onChangeText: (text: string) => void
   icon?: LucideIcon
@@ -74,7 +75,11 @@ export function TextField({
       isLabelHidden={isLabelHidden}
       hint={hint}
       errorMessage={errorMessage}
-      counter={characterLimit ? `${inputProps.value.length}/${characterLimit}` : undefined}
+      counter={
+        characterLimit
+          ? `${inputProps.value.length}/${characterLimit}`
+          : undefined
+      }
     >
       <View
         className={clsx(
@@ -106,7 +111,10 @@ export function TextField({
   )
 }
 
-type SearchFieldProps = Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'autoFocus'>
+type SearchFieldProps = Pick<
+  TextFieldProps,
+  'label' | 'value' | 'onChangeText' | 'autoFocus'
+>
 
 /** `label` is also the placeholder. */
 export function SearchField(props: SearchFieldProps) {

@@ -1,5 +1,8 @@
 import { clsx } from 'clsx'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native'
 
 import { type Tone, toneColors } from '@src/theme/tones'
 
@@ -12,10 +15,22 @@ const WEIGHT_CLASSES = {
 
 // Line heights leave room for stacked Vietnamese diacritics, which Android clips otherwise.
 const VARIANTS = {
-  hero: { className: 'text-[44px] leading-[56px] tracking-[-1px]', weight: 'bold' },
-  amount: { className: 'text-[36px] leading-[46px] tracking-[-0.75px]', weight: 'bold' },
-  display: { className: 'text-[30px] leading-[38px] tracking-[-0.5px]', weight: 'bold' },
-  title: { className: 'text-[24px] leading-[32px] tracking-[-0.25px]', weight: 'bold' },
+  hero: {
+    className: 'text-[44px] leading-[56px] tracking-[-1px]',
+    weight: 'bold',
+  },
+  amount: {
+    className: 'text-[36px] leading-[46px] tracking-[-0.75px]',
+    weight: 'bold',
+  },
+  display: {
+    className: 'text-[30px] leading-[38px] tracking-[-0.5px]',
+    weight: 'bold',
+  },
+  title: {
+    className: 'text-[24px] leading-[32px] tracking-[-0.25px]',
+    weight: 'bold',
+  },
   heading: { className: 'text-[18px] leading-[26px]', weight: 'semibold' },
   body: { className: 'text-[16px] leading-[22px]', weight: 'regular' },
   small: { className: 'text-[14px] leading-[20px]', weight: 'regular' },
@@ -45,8 +60,16 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={clsx(VARIANTS[variant].className, WEIGHT_CLASSES[weight], className)}
-      style={[{ color: toneColors[tone] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
+      className={clsx(
+        VARIANTS[variant].className,
+        WEIGHT_CLASSES[weight],
+        className,
+      )}
+      style={[
+        { color: toneColors[tone] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
       {...props}
     />
   )

@@ -18,7 +18,9 @@ const TOAST_KINDS = {
 
 type ToastKind = keyof typeof TOAST_KINDS
 
-const useToastStore = create<{ toast?: { message: string; kind: ToastKind } }>(() => ({}))
+const useToastStore = create<{ toast?: { message: string; kind: ToastKind } }>(
+  () => ({}),
+)
 
 export function showToast(message: string, kind: ToastKind = 'success'): void {
   useToastStore.setState({ toast: { message, kind } })
@@ -45,10 +47,18 @@ export function ToastHost() {
       className="absolute inset-x-4 items-center"
       style={{ top: insets.top + 8, pointerEvents: 'none' }}
     >
-      <Animated.View entering={FadeIn.duration(150)} style={{ maxWidth: '100%' }}>
+      <Animated.View
+        entering={FadeIn.duration(150)}
+        style={{ maxWidth: '100%' }}
+      >
         <View className="flex-row items-center gap-2 rounded-card bg-gray-900 px-4 py-3">
           <Icon icon={TOAST_KINDS[toast.kind].icon} tone="inverse" />
-          <Text variant="small" weight="medium" tone="inverse" className="shrink">
+          <Text
+            variant="small"
+            weight="medium"
+            tone="inverse"
+            className="shrink"
+          >
             {toast.message}
           </Text>
         </View>

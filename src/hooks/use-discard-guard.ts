@@ -12,7 +12,8 @@ import type { ConfirmSheetProps } from '@src/components/confirm-sheet'
 export function useDiscardGuard(hasUnsavedInput: boolean): ConfirmSheetProps {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [blockedAction, setBlockedAction] = useState<Parameters<typeof navigation.dispatch>[0]>()
+  const [blockedAction, setBlockedAction] =
+    useState<Parameters<typeof navigation.dispatch>[0]>()
 
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action))
 

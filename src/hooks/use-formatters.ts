@@ -29,14 +29,17 @@ export function useFormatters() {
   function formatRelativeDateTime(instant: Instant): string {
     const date = getVietnamDate(instant)
     const style = isInCurrentYear(date) ? 'short' : 'full'
-    const day = findRelativeDayName(date) ?? formatCalendarDate(date, language, style)
+    const day =
+      findRelativeDayName(date) ?? formatCalendarDate(date, language, style)
     return `${day}, ${formatTime(instant)}`
   }
 
   /** `Today` or `Friday, 8 January` */
   function formatDayHeader(date: CalendarDate): string {
     const style = isInCurrentYear(date) ? 'weekday' : 'weekdayWithYear'
-    return findRelativeDayName(date) ?? formatCalendarDate(date, language, style)
+    return (
+      findRelativeDayName(date) ?? formatCalendarDate(date, language, style)
+    )
   }
 
   return {
@@ -44,8 +47,10 @@ export function useFormatters() {
     formatNumber: (value: number) => formatNumber(value, language),
     formatMoney: (amount: number) => formatMoney(amount, language),
     formatSignedMoney: (amount: number) => formatSignedMoney(amount, language),
-    formatAmountInWords: (amount: number) => formatAmountInWords(amount, language),
-    formatDate: (instant: Instant) => formatCalendarDate(getVietnamDate(instant), language),
+    formatAmountInWords: (amount: number) =>
+      formatAmountInWords(amount, language),
+    formatDate: (instant: Instant) =>
+      formatCalendarDate(getVietnamDate(instant), language),
     formatDateTime: (instant: Instant) => formatDateTime(instant, language),
     formatTime,
     formatRelativeDateTime,

@@ -13,7 +13,10 @@ async function sendCode(typedPhone: string): Promise<SentCode> {
     if (!isApiError(error, 'otp_resend_too_soon')) throw error
     // The code sent moments ago is still valid, so the user goes on to enter it.
     const retryAfterSeconds = error.details.retryAfterSeconds ?? 0
-    return { phone: typedPhone, resendAtMs: Date.now() + retryAfterSeconds * 1000 }
+    return {
+      phone: typedPhone,
+      resendAtMs: Date.now() + retryAfterSeconds * 1000,
+    }
   }
 }
 

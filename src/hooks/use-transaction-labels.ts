@@ -12,7 +12,8 @@ export function useTransactionLabels() {
   /** `Health card •••• 0317` */
   function getAccountLabel(type: AccountType, reference: string): string {
     const label = t(`accounts.${type}`)
-    const hasNumber = type !== 'bankTransfer' && type !== 'pharmacy' && /\d{4}$/.test(reference)
+    const hasNumber =
+      type !== 'bankTransfer' && type !== 'pharmacy' && /\d{4}$/.test(reference)
     return hasNumber ? `${label} ${maskNumber(reference)}` : label
   }
 
@@ -25,22 +26,35 @@ export function useTransactionLabels() {
   }
 
   function getTypeLabel({ type, direction }: Transaction): string {
-    return type === 'transfer' && direction === 'in' ? t('received') : t(`types.${type}`)
+    return type === 'transfer' && direction === 'in'
+      ? t('received')
+      : t(`types.${type}`)
   }
 
   /** The other party's name, or the other account when the money stays with the user. */
   function getTitle(transaction: Transaction): string {
     const { type, direction, counterpartyName } = transaction
-    const hasOtherParty = type === 'pay' || type === 'transfer' || type === 'cardWithdraw'
+    const hasOtherParty =
+      type === 'pay' || type === 'transfer' || type === 'cardWithdraw'
     if (hasOtherParty && counterpartyName) return counterpartyName
-    return direction === 'in' ? getSourceLabel(transaction) : getDestinationLabel(transaction)
+    return direction === 'in'
+      ? getSourceLabel(transaction)
+      : getDestinationLabel(transaction)
   }
 
   /** Why it failed, and what happened to the money. */
   function getFailureMessage({ failureReason, source }: Transaction): string {
     const outcome = t(source === 'bankCard' ? 'notCharged' : 'refunded')
-    return failureReason ? `${t(`failureReasons.${failureReason}`)} ${outcome}` : outcome
+    return failureReason
+      ? `${t(`failureReasons.${failureReason}`)} ${outcome}`
+      : outcome
   }
 
-  return { getTitle, getTypeLabel, getSourceLabel, getDestinationLabel, getFailureMessage }
+  return {
+    getTitle,
+    getTypeLabel,
+    getSourceLabel,
+    getDestinationLabel,
+    getFailureMessage,
+  }
 }

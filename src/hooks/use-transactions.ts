@@ -28,7 +28,9 @@ export function useStatement(filter: StatementFilter) {
 }
 
 export function useStatementTotals(filter: StatementFilter) {
-  return useQuery(['/transactions/totals', ...getFilterKey(filter)], () => getTransactionTotals(filter))
+  return useQuery(['/transactions/totals', ...getFilterKey(filter)], () =>
+    getTransactionTotals(filter),
+  )
 }
 
 export function useTransaction(id: string) {

@@ -69,7 +69,10 @@ const GRAMMARS: Record<Language, NumberGrammar> = {
 }
 
 /** Spells an `amount` from 0 to 999,999,999,999: "Ba trăm nghìn đồng". */
-export function formatAmountInWords(amount: number, language: Language): string {
+export function formatAmountInWords(
+  amount: number,
+  language: Language,
+): string {
   const { zero, currency, scales, spellGroup } = GRAMMARS[language]
   const words: string[] = amount === 0 ? [zero] : []
   for (let exponent = scales.length - 1; exponent >= 0; exponent--) {

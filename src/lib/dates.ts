@@ -31,7 +31,10 @@ export function getVietnamDate(instant: Instant = Date.now()): CalendarDate {
   return toVietnamIsoString(instant).slice(0, 10)
 }
 
-export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+export function addCalendarDays(
+  date: CalendarDate,
+  dayCount: number,
+): CalendarDate {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd')
 }
 

@@ -11,8 +11,12 @@ export const useBalanceVisibilityStore = create<BalanceVisibilityState>()(
   persist(
     set => ({
       isBalanceHidden: false,
-      toggleBalance: () => set(state => ({ isBalanceHidden: !state.isBalanceHidden })),
+      toggleBalance: () =>
+        set(state => ({ isBalanceHidden: !state.isBalanceHidden })),
     }),
-    { name: 'balance-visibility', storage: createJSONStorage(() => AsyncStorage) },
+    {
+      name: 'balance-visibility',
+      storage: createJSONStorage(() => AsyncStorage),
+    },
   ),
 )

@@ -16,11 +16,16 @@ const SignInFlowContext = createContext<SignInFlow | undefined>(undefined)
 
 export function SignInFlowProvider({ children }: { children: ReactNode }) {
   const [sentCode, setSentCode] = useState<SentCode>()
-  return <SignInFlowContext value={{ sentCode, setSentCode }}>{children}</SignInFlowContext>
+  return (
+    <SignInFlowContext value={{ sentCode, setSentCode }}>
+      {children}
+    </SignInFlowContext>
+  )
 }
 
 export function useSignInFlow(): SignInFlow {
   const flow = use(SignInFlowContext)
-  if (!flow) throw new Error('useSignInFlow needs a SignInFlowProvider above it')
+  if (!flow)
+    throw new Error('useSignInFlow needs a SignInFlowProvider above it')
   return flow
 }

@@ -1,8 +1,17 @@
-import { extractDigits, formatPhone, formatWalletNumber, getInitials, groupDigits } from '@src/lib/identifiers'
+import {
+  extractDigits,
+  formatPhone,
+  formatWalletNumber,
+  getInitials,
+  groupDigits,
+} from '@src/lib/identifiers'
 
-test.each(['0451 0003 4821', '0451.0003-4821', ' ０４５１00034821\n'])('extracts the digits of %j', text => {
-  expect(extractDigits(text)).toBe('045100034821')
-})
+test.each(['0451 0003 4821', '0451.0003-4821', ' ０４５１00034821\n'])(
+  'extracts the digits of %j',
+  text => {
+    expect(extractDigits(text)).toBe('045100034821')
+  },
+)
 
 test('groups digits from the left', () => {
   expect(groupDigits('9704360000000000123')).toBe('9704 3600 0000 0000 123')

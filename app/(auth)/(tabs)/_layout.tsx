@@ -18,7 +18,9 @@ export default function TabsLayout() {
     { name: 'index', label: t('tabs.wallet'), icon: Wallet },
     { name: 'card', label: t('tabs.card'), icon: CreditCard },
     { name: 'map', label: t('tabs.map'), icon: MapPin },
-    ...(isStaff ? [{ name: 'pharmacy', label: t('tabs.pharmacy'), icon: Store }] : []),
+    ...(isStaff
+      ? [{ name: 'pharmacy', label: t('tabs.pharmacy'), icon: Store }]
+      : []),
     { name: 'more', label: t('tabs.more'), icon: LayoutGrid },
   ]
 
@@ -26,7 +28,11 @@ export default function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <TabBar items={items} selectedName={state.routes[state.index]?.name} onSelect={name => navigation.navigate(name)} />
+        <TabBar
+          items={items}
+          selectedName={state.routes[state.index]?.name}
+          onSelect={name => navigation.navigate(name)}
+        />
       )}
     >
       <Tabs.Screen name="index" />

@@ -6,7 +6,10 @@ import { useTransaction } from '@src/hooks/use-transactions'
 import type { FollowUp } from '@src/lib/follow-up'
 import { TransactionDetailScreen } from '@src/screens/transactions/transaction-detail-screen'
 
-function getFollowUpHref(followUp: FollowUp, { id, destRef, amount }: Transaction): Href {
+function getFollowUpHref(
+  followUp: FollowUp,
+  { id, destRef, amount }: Transaction,
+): Href {
   switch (followUp) {
     case 'continuePayment':
       return `/bank-card/payments/${id}`
@@ -23,9 +26,16 @@ export default function TransactionDetailRoute() {
     <TransactionDetailScreen
       transaction={useTransaction(id)}
       blockedReason={useMoneyBlockedReason()}
-      onFollowUp={(followUp, transaction) => router.navigate(getFollowUpHref(followUp, transaction))}
+      onFollowUp={(followUp, transaction) =>
+        router.navigate(getFollowUpHref(followUp, transaction))
+      }
       onShareReceipt={() => undefined}
-      onReportProblem={() => router.navigate({ pathname: '/feedback', params: { transactionId: id } })}
+      onReportProblem={() =>
+        router.navigate({
+          pathname: '/feedback',
+          params: { transactionId: id },
+        })
+      }
       onBack={router.back}
     />
   )

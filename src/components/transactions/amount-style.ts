@@ -8,8 +8,16 @@ interface AmountStyle {
   isVoid: boolean
 }
 
-export function getAmountStyle({ status, direction }: Transaction): AmountStyle {
-  if (status === 'failed' || status === 'reversed') return { sign: '', tone: 'secondary', isVoid: true }
+export function getAmountStyle({
+  status,
+  direction,
+}: Transaction): AmountStyle {
+  if (status === 'failed' || status === 'reversed')
+    return { sign: '', tone: 'secondary', isVoid: true }
   if (direction === 'out') return { sign: '−', tone: 'default', isVoid: false }
-  return { sign: '+', tone: status === 'success' ? 'success' : 'default', isVoid: false }
+  return {
+    sign: '+',
+    tone: status === 'success' ? 'success' : 'default',
+    isVoid: false,
+  }
 }

@@ -5,5 +5,11 @@ import { EmptyState } from '@src/components/empty-state'
 
 export function NoTransactions() {
   const { t } = useTranslation('transactions')
-  return <EmptyState icon={ReceiptText} title={t('emptyTitle')} hint={t('emptyHint')} />
+  return (
+    <EmptyState
+      icon={ReceiptText}
+      title={t('emptyTitle')}
+      hint={t('emptyHint')}
+    />
+  )
 }

@@ -7,7 +7,10 @@ import { Notice } from '@src/components/notice'
 import { useFormatters } from '@src/hooks/use-formatters'
 import { useTransactionLabels } from '@src/hooks/use-transaction-labels'
 
-function getPendingCause({ source, destType }: Transaction): 'gateway' | 'claim' | 'bank' {
+function getPendingCause({
+  source,
+  destType,
+}: Transaction): 'gateway' | 'claim' | 'bank' {
   if (source === 'bankCard') return 'gateway'
   return destType === 'nationalId' ? 'claim' : 'bank'
 }
@@ -25,18 +28,37 @@ export function StatusNotice({ transaction }: { transaction: Transaction }) {
       const cause = getPendingCause(transaction)
       const sentences: string[] = [t(`pending.${cause}`)]
       if (transaction.expiresAt) {
-        sentences.push(t(`pending.${cause}Deadline`, { time: formatDateTime(transaction.expiresAt) }))
+        sentences.push(
+          t(`pending.${cause}Deadline`, {
+            time: formatDateTime(transaction.expiresAt),
+          }),
+        )
       }
-      return <Notice fill="pending" icon={Clock} title={t(`pending.${cause}Title`)} message={sentences.join(' ')} />
+      return (
+        <Notice
+          fill="pending"
+          icon={Clock}
+          title={t(`pending.${cause}Title`)}
+          message={sentences.join(' ')}
+        />
+      )
     }
     case 'failed':
-      return <Notice fill="error" title={t('failedTitle')} message={getFailureMessage(transaction)} />
+      return (
+        <Notice
+          fill="error"
+          title={t('failedTitle')}
+          message={getFailureMessage(transaction)}
+        />
+      )
     case 'reversed':
       return (
         <Notice
           icon={Undo2}
           title={t('reversedTitle')}
-          message={t(transaction.direction === 'in' ? 'reversedIn' : 'reversedOut')}
+          message={t(
+            transaction.direction === 'in' ? 'reversedIn' : 'reversedOut',
+          )}
         />
       )
   }

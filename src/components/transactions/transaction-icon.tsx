@@ -20,7 +20,13 @@ const DESTINATION_ICONS: Record<Transaction['destType'], LucideIcon> = {
   nationalId: IdCard,
 }
 
-export function TransactionIcon({ transaction, size }: { transaction: Transaction; size?: number }) {
+export function TransactionIcon({
+  transaction,
+  size,
+}: {
+  transaction: Transaction
+  size?: number
+}) {
   const { type, direction, destType } = transaction
   const incomingIcon = type === 'topup' ? Plus : ArrowDownLeft
   return (

@@ -17,12 +17,18 @@ interface TransactionRowProps {
   onPress: (transaction: Transaction) => void
 }
 
-export function TransactionRow({ transaction, hasDate = false, onPress }: TransactionRowProps) {
+export function TransactionRow({
+  transaction,
+  hasDate = false,
+  onPress,
+}: TransactionRowProps) {
   const { formatMoney, formatTime, formatRelativeDateTime } = useFormatters()
   const { getTitle, getTypeLabel } = useTransactionLabels()
   const { sign, tone, isVoid } = getAmountStyle(transaction)
   const { amount, status, createdAt } = transaction
-  const time = hasDate ? formatRelativeDateTime(createdAt) : formatTime(createdAt)
+  const time = hasDate
+    ? formatRelativeDateTime(createdAt)
+    : formatTime(createdAt)
   return (
     <Pressable
       role="button"
@@ -35,7 +41,11 @@ export function TransactionRow({ transaction, hasDate = false, onPress }: Transa
           <Text weight="medium" numberOfLines={2} className="flex-1">
             {getTitle(transaction)}
           </Text>
-          <Text weight="semibold" tone={tone} className={clsx(isVoid && 'line-through')}>
+          <Text
+            weight="semibold"
+            tone={tone}
+            className={clsx(isVoid && 'line-through')}
+          >
             {sign + formatMoney(amount)}
           </Text>
         </View>

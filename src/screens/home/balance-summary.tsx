@@ -21,7 +21,12 @@ export interface BalanceSummaryProps {
   onOpenWalletInfo: () => void
 }
 
-export function BalanceSummary({ wallet, isBalanceHidden, onToggleBalance, onOpenWalletInfo }: BalanceSummaryProps) {
+export function BalanceSummary({
+  wallet,
+  isBalanceHidden,
+  onToggleBalance,
+  onOpenWalletInfo,
+}: BalanceSummaryProps) {
   const { t } = useTranslation(['wallet', 'common'])
   const accountNo = wallet.data?.accountNo
   return (
@@ -38,7 +43,9 @@ export function BalanceSummary({ wallet, isBalanceHidden, onToggleBalance, onOpe
           className="-ml-1.5"
           onPress={onToggleBalance}
         />
-        {wallet.isOffline && <Badge fill="pending" label={t('common:offline.badge')} />}
+        {wallet.isOffline && (
+          <Badge fill="pending" label={t('common:offline.badge')} />
+        )}
       </View>
       {/* Taps pass through to the two 44-point targets that this row overlaps. */}
       <View style={{ pointerEvents: 'none' }}>
@@ -50,7 +57,9 @@ export function BalanceSummary({ wallet, isBalanceHidden, onToggleBalance, onOpe
         className="-mt-2 min-h-11 flex-row items-center gap-1 self-start active:opacity-60"
       >
         <Text variant="small" tone="secondary" className="shrink">
-          {accountNo ? `${formatWalletNumber(accountNo)} · ${t('info.title')}` : t('info.title')}
+          {accountNo
+            ? `${formatWalletNumber(accountNo)} · ${t('info.title')}`
+            : t('info.title')}
         </Text>
         <Icon icon={ChevronRight} size={16} tone="secondary" />
       </Pressable>
@@ -58,7 +67,10 @@ export function BalanceSummary({ wallet, isBalanceHidden, onToggleBalance, onOpe
   )
 }
 
-function Balance({ wallet, isBalanceHidden }: Pick<BalanceSummaryProps, 'wallet' | 'isBalanceHidden'>) {
+function Balance({
+  wallet,
+  isBalanceHidden,
+}: Pick<BalanceSummaryProps, 'wallet' | 'isBalanceHidden'>) {
   const { t } = useTranslation('wallet')
   if (isBalanceHidden) {
     return (

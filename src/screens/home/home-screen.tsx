@@ -13,7 +13,10 @@ import { CountBadge } from '@src/components/badge'
 import { IconButton } from '@src/components/button'
 import { LogoMark } from '@src/components/logo-mark'
 import { Notice } from '@src/components/notice'
-import { QueryPlaceholder, StaleDataBanner } from '@src/components/query-content'
+import {
+  QueryPlaceholder,
+  StaleDataBanner,
+} from '@src/components/query-content'
 import type { QueryState } from '@src/components/query-state'
 import { QuickAction } from '@src/components/quick-action'
 import { Section } from '@src/components/section'
@@ -57,28 +60,58 @@ export function HomeScreen(props: HomeScreenProps) {
           <View className="absolute inset-x-0 -top-[600px] -z-10 h-[600px] bg-primary-50" />
           <BalanceSummary {...props} />
           <View className="flex-row gap-2">
-            <QuickAction icon={ScanLine} label={t('payQr')} isDisabled={isBlocked} onPress={props.onPay} />
+            <QuickAction
+              icon={ScanLine}
+              label={t('payQr')}
+              isDisabled={isBlocked}
+              onPress={props.onPay}
+            />
             <QuickAction
               icon={ArrowUpRight}
               label={t('transfer')}
               isDisabled={isBlocked || isLocked}
               onPress={props.onTransfer}
             />
-            <QuickAction icon={Plus} label={t('topUpGuide')} onPress={props.onTopUp} />
+            <QuickAction
+              icon={Plus}
+              label={t('topUpGuide')}
+              onPress={props.onTopUp}
+            />
           </View>
         </View>
         <View className="gap-3 px-4 pb-4 pt-3">
           <StaleDataBanner query={{ ...wallet, refresh: onRefresh }} />
-          {isBlocked && !wallet.isOffline && <Notice fill="error" icon={ShieldAlert} message={blockedReason} />}
-          {isLocked && <Notice fill="error" icon={Lock} title={t('lockedTitle')} message={t('lockedMessage')} />}
+          {isBlocked && !wallet.isOffline && (
+            <Notice fill="error" icon={ShieldAlert} message={blockedReason} />
+          )}
+          {isLocked && (
+            <Notice
+              fill="error"
+              icon={Lock}
+              title={t('lockedTitle')}
+              message={t('lockedMessage')}
+            />
+          )}
           <Section
             title={t('recentActivity')}
-            action={{ label: t('transactions:statement.title'), onPress: props.onOpenStatement }}
+            action={{
+              label: t('transactions:statement.title'),
+              onPress: props.onOpenStatement,
+            }}
           >
-            {!transactions.data && <QueryPlaceholder query={{ ...transactions, refresh: onRefresh }} />}
+            {!transactions.data && (
+              <QueryPlaceholder
+                query={{ ...transactions, refresh: onRefresh }}
+              />
+            )}
             {transactions.data?.length === 0 && <NoTransactions />}
             {transactions.data?.map(transaction => (
-              <TransactionRow key={transaction.id} hasDate transaction={transaction} onPress={props.onOpenTransaction} />
+              <TransactionRow
+                key={transaction.id}
+                hasDate
+                transaction={transaction}
+                onPress={props.onOpenTransaction}
+              />
             ))}
           </Section>
         </View>
@@ -87,21 +120,38 @@ export function HomeScreen(props: HomeScreenProps) {
   )
 }
 
-function HomeHeader({ wallet, unreadCount, onOpenNotifications }: HomeScreenProps) {
+function HomeHeader({
+  wallet,
+  unreadCount,
+  onOpenNotifications,
+}: HomeScreenProps) {
   const { t } = useTranslation('wallet')
   return (
     <View className="min-h-14 flex-row items-center gap-2 pl-4 pr-1.5">
       <LogoMark />
-      <Text role="heading" weight="semibold" numberOfLines={1} className="flex-1">
+      <Text
+        role="heading"
+        weight="semibold"
+        numberOfLines={1}
+        className="flex-1"
+      >
         {wallet.data?.holderName || 'Medivi'}
       </Text>
       <View>
         <IconButton
           icon={Bell}
-          label={unreadCount > 0 ? t('unreadNotifications', { unreadCount }) : t('notifications')}
+          label={
+            unreadCount > 0
+              ? t('unreadNotifications', { unreadCount })
+              : t('notifications')
+          }
           onPress={onOpenNotifications}
         />
-        <View aria-hidden className="absolute -top-0.5 right-0" style={{ pointerEvents: 'none' }}>
+        <View
+          aria-hidden
+          className="absolute -top-0.5 right-0"
+          style={{ pointerEvents: 'none' }}
+        >
           <CountBadge count={unreadCount} />
         </View>
       </View>

@@ -6,7 +6,10 @@ import { Screen } from '@src/components/screen'
 import { Text } from '@src/components/text'
 import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@src/i18n/language'
 
-const OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }))
+const OPTIONS = LANGUAGES.map(value => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}))
 
 interface LanguageScreenProps {
   language: Language
@@ -14,7 +17,11 @@ interface LanguageScreenProps {
   onBack: () => void
 }
 
-export function LanguageScreen({ language, onChange, onBack }: LanguageScreenProps) {
+export function LanguageScreen({
+  language,
+  onChange,
+  onBack,
+}: LanguageScreenProps) {
   const { t } = useTranslation('more')
   return (
     <Screen title={t('language')} onBack={onBack}>

@@ -78,13 +78,21 @@ export function MoreScreen({
         <ListRow icon={ShieldCheck} {...getLinkProps('token')} />
         <ListRow
           icon={WalletCards}
-          value={savedCardCount > 0 ? t('cardCount', { count: savedCardCount }) : undefined}
+          value={
+            savedCardCount > 0
+              ? t('cardCount', { count: savedCardCount })
+              : undefined
+          }
           {...getLinkProps('cardBook')}
         />
       </View>
       <View>
         <GroupLabel title={t('groups.information')} />
-        <ListRow icon={Bell} trailing={<CountBadge count={unreadCount} />} {...getLinkProps('notifications')} />
+        <ListRow
+          icon={Bell}
+          trailing={<CountBadge count={unreadCount} />}
+          {...getLinkProps('notifications')}
+        />
         <ListRow icon={Newspaper} {...getLinkProps('news')} />
         <ListRow icon={BookOpen} {...getLinkProps('guides')} />
       </View>
@@ -94,11 +102,21 @@ export function MoreScreen({
       </View>
       <View>
         <GroupLabel title={t('groups.app')} />
-        <ListRow icon={Languages} value={LANGUAGE_NAMES[language]} {...getLinkProps('language')} />
+        <ListRow
+          icon={Languages}
+          value={LANGUAGE_NAMES[language]}
+          {...getLinkProps('language')}
+        />
         <ListRow icon={Share} title={t('shareApp')} onPress={onShareApp} />
         <ListRow icon={MessageSquare} {...getLinkProps('feedback')} />
         <ListRow icon={Info} {...getLinkProps('about')} />
-        <ListRow icon={LogOut} title={t('signOut')} tone="error" hasChevron={false} onPress={() => setIsConfirmingSignOut(true)} />
+        <ListRow
+          icon={LogOut}
+          title={t('signOut')}
+          tone="error"
+          hasChevron={false}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
       </View>
       <ConfirmSheet
         isOpen={isConfirmingSignOut}

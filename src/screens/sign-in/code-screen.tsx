@@ -41,17 +41,37 @@ export function CodeScreen({
   const secondsUntilResend = useCountdown(resendAtMs)
   const unbreakablePhone = formatPhone(phone).replace(/ /g, '\u00A0')
   return (
-    <Screen onBack={onBack} footer={<Button label={t('submit')} isLoading={isSubmitting} onPress={onSubmit} />}>
+    <Screen
+      onBack={onBack}
+      footer={
+        <Button
+          label={t('submit')}
+          isLoading={isSubmitting}
+          onPress={onSubmit}
+        />
+      }
+    >
       <View className="gap-2 pb-2">
         <Text role="heading" variant="display">
           {t('codeTitle')}
         </Text>
-        <Text tone="secondary">{t('codeSubtitle', { phone: unbreakablePhone })}</Text>
+        <Text tone="secondary">
+          {t('codeSubtitle', { phone: unbreakablePhone })}
+        </Text>
       </View>
-      <SmsCodeField label={t('codeLabel')} value={code} errorMessage={errorMessage} onChange={onChangeCode} />
+      <SmsCodeField
+        label={t('codeLabel')}
+        value={code}
+        errorMessage={errorMessage}
+        onChange={onChangeCode}
+      />
       <LinkButton
         label={
-          secondsUntilResend > 0 ? t('resendCountdown', { time: formatCountdown(secondsUntilResend) }) : t('resend')
+          secondsUntilResend > 0
+            ? t('resendCountdown', {
+                time: formatCountdown(secondsUntilResend),
+              })
+            : t('resend')
         }
         isDisabled={secondsUntilResend > 0 || isResending}
         className="-my-2 self-start"

@@ -39,7 +39,11 @@ export function PhoneScreen({
       header={<View className="h-4" />}
       footer={
         <>
-          <Button label={t('sendCode')} isLoading={isSubmitting} onPress={onSubmit} />
+          <Button
+            label={t('sendCode')}
+            isLoading={isSubmitting}
+            onPress={onSubmit}
+          />
           <LinkButton
             icon={Languages}
             tone="secondary"

@@ -3,7 +3,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import type { StatementFilter, Transaction, TransactionTotals } from '@src/api/transactions'
+import type {
+  StatementFilter,
+  Transaction,
+  TransactionTotals,
+} from '@src/api/transactions'
 import { Card } from '@src/components/card'
 import { Chip } from '@src/components/chip'
 import { DateRangeFilter } from '@src/components/date-range-filter'
@@ -19,7 +23,13 @@ import { TransactionRow } from '@src/components/transactions/transaction-row'
 import { useFormatters } from '@src/hooks/use-formatters'
 
 // Withdrawals and payouts never touch a wallet.
-const WALLET_TRANSACTION_TYPES = ['pay', 'transfer', 'topup', 'cardLoad', 'cardToWallet'] as const
+const WALLET_TRANSACTION_TYPES = [
+  'pay',
+  'transfer',
+  'topup',
+  'cardLoad',
+  'cardToWallet',
+] as const
 
 interface StatementScreenProps {
   transactions: PagedQueryState<Transaction>
@@ -44,23 +54,40 @@ export function StatementScreen({
       icon={SearchX}
       title={t('statement.noMatchTitle')}
       hint={t('statement.noMatchHint')}
-      action={{ label: t('statement.clearFilters'), onPress: () => onChangeFilter({}) }}
+      action={{
+        label: t('statement.clearFilters'),
+        onPress: () => onChangeFilter({}),
+      }}
     />
   )
   return (
     <Screen title={t('statement.title')} onBack={onBack} isScrollable={false}>
       <View className="flex-row flex-wrap gap-x-2 px-4 pb-2">
-        <DateRangeFilter canBeAllTime value={filter.range} onChange={range => onChangeFilter({ ...filter, range })} />
-        <TypeFilter value={filter.type} onChange={type => onChangeFilter({ ...filter, type })} />
+        <DateRangeFilter
+          canBeAllTime
+          value={filter.range}
+          onChange={range => onChangeFilter({ ...filter, range })}
+        />
+        <TypeFilter
+          value={filter.type}
+          onChange={type => onChangeFilter({ ...filter, type })}
+        />
       </View>
       <PagedList
         // A new filter starts at the top of its list.
         key={JSON.stringify(filter)}
         query={transactions}
         header={transactions.data?.length !== 0 && <Totals totals={totals} />}
-        emptyState={filter.range || filter.type ? noMatches : <NoTransactions />}
+        emptyState={
+          filter.range || filter.type ? noMatches : <NoTransactions />
+        }
         getTimestamp={transaction => transaction.createdAt}
-        renderItem={transaction => <TransactionRow transaction={transaction} onPress={onOpenTransaction} />}
+        renderItem={transaction => (
+          <TransactionRow
+            transaction={transaction}
+            onPress={onOpenTransaction}
+          />
+        )}
       />
     </Screen>
   )
@@ -89,7 +116,10 @@ function TypeFilter({ value, onChange }: TypeFilterProps) {
         title={t('statement.typeTitle')}
         options={[
           { value: 'all', label: t('statement.allTypes') },
-          ...WALLET_TRANSACTION_TYPES.map(type => ({ value: type, label: t(`types.${type}`) })),
+          ...WALLET_TRANSACTION_TYPES.map(type => ({
+            value: type,
+            label: t(`types.${type}`),
+          })),
         ]}
         value={value ?? 'all'}
         onChange={type => onChange(type === 'all' ? undefined : type)}
@@ -99,14 +129,20 @@ function TypeFilter({ value, onChange }: TypeFilterProps) {
   )
 }
 
-function Totals({ totals: { data, isOffline, errorMessage } }: Pick<StatementScreenProps, 'totals'>) {
+function Totals({
+  totals: { data, isOffline, errorMessage },
+}: Pick<StatementScreenProps, 'totals'>) {
   const { t } = useTranslation('transactions')
   const { formatSignedMoney } = useFormatters()
   if (!data && (isOffline || errorMessage !== undefined)) return null
 
   const columns = [
     { label: t('statement.moneyIn'), amount: data?.moneyIn, tone: 'success' },
-    { label: t('statement.moneyOut'), amount: data && -data.moneyOut, tone: 'default' },
+    {
+      label: t('statement.moneyOut'),
+      amount: data && -data.moneyOut,
+      tone: 'default',
+    },
   ] as const
   return (
     <Card variant="muted" hasRows className="flex-row flex-wrap gap-x-3">

@@ -39,7 +39,11 @@ export function TransactionDetailScreen(props: TransactionDetailScreenProps) {
       title={t('detail.title')}
       onBack={onBack}
       onRefresh={transaction.refresh}
-      footer={transaction.data && <Actions {...props} transaction={transaction.data} />}
+      footer={
+        transaction.data && (
+          <Actions {...props} transaction={transaction.data} />
+        )
+      }
     >
       <QueryContent query={transaction} skeleton={<DetailSkeleton />}>
         {data => (
@@ -64,7 +68,9 @@ function Summary({ transaction }: { transaction: Transaction }) {
   const { getTitle } = useTransactionLabels()
   const { sign, tone } = getAmountStyle(transaction)
   const title = getTitle(transaction)
-  const hasDetail = title === transaction.counterpartyName && Boolean(transaction.counterpartyDetail)
+  const hasDetail =
+    title === transaction.counterpartyName &&
+    Boolean(transaction.counterpartyDetail)
   return (
     <View className="items-center">
       <TransactionIcon transaction={transaction} size={56} />
@@ -76,7 +82,12 @@ function Summary({ transaction }: { transaction: Transaction }) {
           {transaction.counterpartyDetail}
         </Text>
       )}
-      <AmountText amount={transaction.amount} sign={sign} tone={tone} className="mb-1 mt-2" />
+      <AmountText
+        amount={transaction.amount}
+        sign={sign}
+        tone={tone}
+        className="mb-1 mt-2"
+      />
       <StatusBadge status={transaction.status} />
     </View>
   )
@@ -85,21 +96,40 @@ function Summary({ transaction }: { transaction: Transaction }) {
 function Details({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation('transactions')
   const { formatMoney, formatDateTime } = useFormatters()
-  const { getTypeLabel, getSourceLabel, getDestinationLabel } = useTransactionLabels()
-  const { reference, createdAt, direction, destType, note, fee, balanceAfter } = transaction
+  const { getTypeLabel, getSourceLabel, getDestinationLabel } =
+    useTransactionLabels()
+  const { reference, createdAt, direction, destType, note, fee, balanceAfter } =
+    transaction
   const feeText = fee ? formatMoney(fee) : t('detail.free')
-  const hasBalance = typeof balanceAfter === 'number' && !getAmountStyle(transaction).isVoid
+  const hasBalance =
+    typeof balanceAfter === 'number' && !getAmountStyle(transaction).isVoid
   return (
     <DetailRows
       rows={[
-        { label: t('detail.reference'), value: reference, copyValue: reference },
+        {
+          label: t('detail.reference'),
+          value: reference,
+          copyValue: reference,
+        },
         { label: t('detail.time'), value: formatDateTime(createdAt) },
         { label: t('detail.type'), value: getTypeLabel(transaction) },
         { label: t('detail.source'), value: getSourceLabel(transaction) },
-        { label: t('detail.destination'), value: destType === 'pharmacy' ? undefined : getDestinationLabel(transaction) },
+        {
+          label: t('detail.destination'),
+          value:
+            destType === 'pharmacy'
+              ? undefined
+              : getDestinationLabel(transaction),
+        },
         { label: t('detail.note'), value: note },
-        { label: t('detail.fee'), value: direction === 'out' ? feeText : undefined },
-        { label: t('detail.balanceAfter'), value: hasBalance ? formatMoney(balanceAfter) : undefined },
+        {
+          label: t('detail.fee'),
+          value: direction === 'out' ? feeText : undefined,
+        },
+        {
+          label: t('detail.balanceAfter'),
+          value: hasBalance ? formatMoney(balanceAfter) : undefined,
+        },
       ]}
     />
   )
@@ -110,13 +140,20 @@ function Actions({
   blockedReason,
   onFollowUp,
   onShareReceipt,
-}: Omit<TransactionDetailScreenProps, 'transaction'> & { transaction: Transaction }) {
+}: Omit<TransactionDetailScreenProps, 'transaction'> & {
+  transaction: Transaction
+}) {
   const { t } = useTranslation('transactions')
   const followUp = findFollowUp(transaction)
   return (
     <>
       {transaction.status === 'success' && (
-        <Button variant="secondary" icon={Share} label={t('detail.shareReceipt')} onPress={() => onShareReceipt(transaction)} />
+        <Button
+          variant="secondary"
+          icon={Share}
+          label={t('detail.shareReceipt')}
+          onPress={() => onShareReceipt(transaction)}
+        />
       )}
       {followUp && (
         <>

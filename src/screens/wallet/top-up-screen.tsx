@@ -44,7 +44,12 @@ export function TopUpScreen({
     <Screen title={t('topUp.title')} onBack={onBack} onRefresh={onRefresh}>
       <Card variant={blockedReason ? 'muted' : 'primary'} hasRows>
         <ListRow
-          leading={<IconCircle icon={CreditCard} fill={blockedReason ? 'neutral' : 'solid'} />}
+          leading={
+            <IconCircle
+              icon={CreditCard}
+              fill={blockedReason ? 'neutral' : 'solid'}
+            />
+          }
           title={t('topUp.bankCard')}
           subtitle={blockedReason ?? t('topUp.bankCardHint')}
           isDisabled={blockedReason !== undefined}
@@ -61,7 +66,9 @@ export function TopUpScreen({
               </SkeletonGroup>
             }
           >
-            {data => <BankTransferDetails instructions={data} onShare={onShare} />}
+            {data => (
+              <BankTransferDetails instructions={data} onShare={onShare} />
+            )}
           </QueryContent>
         </View>
       </Section>
@@ -79,9 +86,13 @@ interface BankTransferDetailsProps {
   onShare: (text: string) => void
 }
 
-function BankTransferDetails({ instructions, onShare }: BankTransferDetailsProps) {
+function BankTransferDetails({
+  instructions,
+  onShare,
+}: BankTransferDetailsProps) {
   const { t } = useTranslation('wallet')
-  const { bankName, accountNo, holderName, transferNote, qrPayload } = instructions
+  const { bankName, accountNo, holderName, transferNote, qrPayload } =
+    instructions
   return (
     <>
       <Card hasRows>
@@ -101,7 +112,16 @@ function BankTransferDetails({ instructions, onShare }: BankTransferDetailsProps
         variant="secondary"
         icon={Share}
         label={t('topUp.share')}
-        onPress={() => onShare(t('topUp.shareText', { bankName, accountNo, holderName, transferNote }))}
+        onPress={() =>
+          onShare(
+            t('topUp.shareText', {
+              bankName,
+              accountNo,
+              holderName,
+              transferNote,
+            }),
+          )
+        }
       />
     </>
   )

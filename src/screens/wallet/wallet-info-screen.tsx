@@ -52,7 +52,10 @@ function WalletInfo({ wallet }: { wallet: Wallet }) {
             <Text variant="small" tone="secondary">
               {t('balance')}
             </Text>
-            <Badge fill={wallet.status === 'locked' ? 'error' : 'primary'} label={t(`info.${wallet.status}`)} />
+            <Badge
+              fill={wallet.status === 'locked' ? 'error' : 'primary'}
+              label={t(`info.${wallet.status}`)}
+            />
           </View>
           <AmountText amount={wallet.balance} />
         </View>
@@ -60,7 +63,11 @@ function WalletInfo({ wallet }: { wallet: Wallet }) {
         <DetailRows
           isPlain
           rows={[
-            { label: t('info.accountNo'), value: formatWalletNumber(wallet.accountNo), copyValue: wallet.accountNo },
+            {
+              label: t('info.accountNo'),
+              value: formatWalletNumber(wallet.accountNo),
+              copyValue: wallet.accountNo,
+            },
             { label: t('info.holderName'), value: wallet.holderName },
           ]}
         />
@@ -76,7 +83,10 @@ function WalletInfo({ wallet }: { wallet: Wallet }) {
         <LimitCard
           label={t('info.perMonth')}
           limit={wallet.monthlyLimit}
-          usage={{ label: t('info.usedThisMonth'), amount: wallet.usedThisMonth }}
+          usage={{
+            label: t('info.usedThisMonth'),
+            amount: wallet.usedThisMonth,
+          }}
         />
       </View>
       <Text variant="small" tone="secondary">
