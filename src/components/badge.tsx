@@ -47,7 +47,7 @@ export function CountBadge({ count }: { count: number }) {
   )
 }
 
-const STATUS_FILLS = {
+export const STATUS_FILLS = {
   pending: 'pending',
   success: 'success',
   failed: 'error',
