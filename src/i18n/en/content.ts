@@ -36,6 +36,7 @@ export const content = {
     sentMessage: 'Your feedback has reached the Medivi team.',
   },
   share: {
+    failed: "The link couldn't be shared. Try again.",
     message:
       'I pay for medicine with Medivi: scan the code at the pharmacy and you are done. Get the app: {{url}}',
   },

@@ -38,6 +38,7 @@ export const content: typeof english = {
     sentMessage: 'Góp ý của bạn đã được gửi đến Medivi.',
   },
   share: {
+    failed: 'Không chia sẻ được. Vui lòng thử lại.',
     message:
       'Tôi đang trả tiền thuốc bằng Medivi, chỉ cần quét mã tại nhà thuốc là xong. Tải ứng dụng: {{url}}',
   },

@@ -1,0 +1,15 @@
+import { router } from 'expo-router'
+
+import { useGuides } from '@src/hooks/use-guides'
+import { GuidesScreen } from '@src/screens/content/guides-screen'
+
+export default function GuidesRoute() {
+  return (
+    <GuidesScreen
+      guides={useGuides()}
+      onOpenGuide={slug => router.push(`/guides/${slug}`)}
+      onOpenFeedback={() => router.push('/feedback')}
+      onBack={router.back}
+    />
+  )
+}
