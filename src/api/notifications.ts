@@ -1,0 +1,24 @@
+import { api } from './client'
+import type { Schemas } from './types'
+
+export type AppNotification = Schemas['Notification']
+export type NotificationCategory = AppNotification['category']
+
+export function fetchNotifications(
+  query: { category?: NotificationCategory; cursor?: string } = {},
+): Promise<Schemas['NotificationPage']> {
+  return api.get('/notifications', { query })
+}
+
+export function fetchUnreadCount(): Promise<Schemas['UnreadCount']> {
+  return api.get('/notifications/unread-count')
+}
+
+export async function markNotificationRead(id: string): Promise<void> {
+  await api.post('/notifications/{id}/read', { path: { id } })
+}
+
+/** Marks `id` and everything older as read, so a notification that the user has not seen stays unread. */
+export async function markNotificationsReadThrough(id: string, category?: NotificationCategory): Promise<void> {
+  await api.post('/notifications/read', { body: { throughId: id, category } })
+}
