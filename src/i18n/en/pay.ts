@@ -9,9 +9,12 @@ export const pay = {
     torchOff: 'Turn off the light',
     enterCode: 'Enter pharmacy code',
     unsupported: 'Unsupported code',
-    unsupportedHint: 'Scan a Medivi or VietQR code, or enter the pharmacy code.',
+    unsupportedHint:
+      'Scan a Medivi or VietQR code, or enter the pharmacy code.',
     deniedTitle: 'Medivi cannot use the camera',
-    deniedHint: 'Allow the camera in Settings to scan, or enter the pharmacy code below.',
+    deniedHint:
+      'Allow the camera in Settings to scan, or enter the pharmacy code below.',
+    askForCode: 'Ask the pharmacist for their Medivi code',
     codeLabel: 'Pharmacy code',
     codeHint: "The 8 digits under the pharmacy's QR code",
     codeInvalid: 'A pharmacy code has 8 digits',
@@ -26,6 +29,7 @@ export const pay = {
     prompt: 'Enter the amount',
     available: '{{amount}} available',
     addNote: 'Add a note',
+    noteTooLong: 'A note has at most {{limit}} characters',
     review: 'Review',
   },
   violation: {
@@ -78,19 +82,25 @@ export const pay = {
     },
     to: 'to {{name}}',
     from: 'from {{name}}',
-    pendingHint: "This screen updates by itself. You can leave; we'll notify you of the result.",
-    reference: 'Reference',
-    time: 'Time',
+    pendingHint:
+      "This screen updates by itself. You can leave; we'll notify you of the result.",
     paidWith: 'Paid with',
     newBalance: 'New balance',
-    shareReceipt: 'Share receipt',
     shareFailed: "The receipt couldn't be shared. Try again.",
     tryAgain: 'Try again',
     checkingTitle: 'Checking your payment',
-    checkingMessage: "The connection dropped before we got the result. Please don't pay again.",
-    checkingHint: 'We keep checking, even if you leave or close the app, and show you the result.',
+    doNotPayAgain: "Please don't pay again",
+    checkingMessage:
+      'The connection dropped before the result arrived, so the payment may have gone through.',
+    checkingHint:
+      'We keep checking, even if you leave or close the app, and show you the result.',
     checkLater: 'Check later',
+    stillChecking:
+      'We are still checking your last payment. Please wait for its result.',
+    receipt: 'Medivi receipt',
     cancelledTitle: "The payment didn't go through",
-    cancelledMessage: 'No money was taken. It is safe to try again.',
+    nothingTaken: 'No money was taken',
+    cancelledMessage:
+      'The request did not complete, so it is safe to try again.',
   },
 }

@@ -23,12 +23,13 @@ export const token = {
       'Your PIN was reset, so for 24 hours you can only pay pharmacies, up to 1,000,000\u00A0₫ in total.',
   },
   intro: {
-    firstDevice: {
+    first: {
       title: 'Protect your money with a PIN',
-      message: 'You confirm every payment with a 6-digit PIN that only you know.',
+      message:
+        'You confirm every payment with a 6-digit PIN that only you know.',
       action: 'Set up token',
     },
-    otherDevice: {
+    move: {
       title: 'Use your token on this phone',
       message:
         'Your token is on another phone. Enter your current PIN to move it here; the other phone can then no longer pay.',
@@ -70,25 +71,21 @@ export const token = {
     currentPinHint: 'The 6 digits you confirm payments with',
     newPin: 'Choose a 6-digit PIN',
     newPinHint: 'Avoid your birthday and simple sequences',
-    repeatPin: 'Enter the new PIN again',
-    repeatPinHint: 'To be sure it is the one you meant',
+    repeatedPin: 'Enter the new PIN again',
+    repeatedPinHint: 'To be sure it is the one you meant',
     mismatch: "The two PINs don't match. Choose your PIN again.",
-    step: 'Step {{step}} of {{total}}',
+    step: 'Step {{stepNumber}} of {{stepCount}}',
     doneTitle: 'Your token is ready',
     doneMessage: 'Confirm payments on this phone with your PIN.',
     changedTitle: 'Your PIN is changed',
   },
   reset: {
     title: 'Reset your PIN by SMS',
-    message: 'We will send a 6-digit code to the phone number you sign in with.',
+    message:
+      'We will send a 6-digit code to the phone number you sign in with.',
     warningTitle: 'Payments are limited for 24 hours afterwards',
     warning:
       'You can only pay pharmacies, up to 1,000,000\u00A0₫ in total. This protects you if someone takes over your SIM.',
     sendCode: 'Send code',
-    codeTitle: 'Enter the SMS code',
-    codeHint: 'Sent to {{phone}}',
-    codeLabel: 'SMS code',
-    resend: 'Send a new code',
-    resendIn: 'Send a new code in {{time}}',
   },
 }

@@ -13,7 +13,9 @@ export const pay: typeof english = {
     unsupported: 'Mã không được hỗ trợ',
     unsupportedHint: 'Hãy quét mã Medivi, VietQR hoặc nhập mã nhà thuốc.',
     deniedTitle: 'Medivi chưa được dùng camera',
-    deniedHint: 'Cho phép camera trong Cài đặt để quét mã, hoặc nhập mã nhà thuốc bên dưới.',
+    deniedHint:
+      'Cho phép camera trong Cài đặt để quét mã, hoặc nhập mã nhà thuốc bên dưới.',
+    askForCode: 'Hỏi dược sĩ mã Medivi của nhà thuốc',
     codeLabel: 'Mã nhà thuốc',
     codeHint: '8 chữ số in dưới mã QR của nhà thuốc',
     codeInvalid: 'Mã nhà thuốc gồm 8 chữ số',
@@ -28,6 +30,7 @@ export const pay: typeof english = {
     prompt: 'Nhập số tiền',
     available: 'Khả dụng {{amount}}',
     addNote: 'Thêm nội dung',
+    noteTooLong: 'Nội dung tối đa {{limit}} ký tự',
     review: 'Tiếp tục',
   },
   violation: {
@@ -55,7 +58,8 @@ export const pay: typeof english = {
     shortfall: 'Bạn còn thiếu {{amount}}',
     topUp: 'Nạp tiền bằng thẻ ngân hàng',
     wallet: 'Ví Medivi',
-    walletLocked: 'Ví của bạn đang bị khóa. Vui lòng liên hệ Medivi để mở khóa.',
+    walletLocked:
+      'Ví của bạn đang bị khóa. Vui lòng liên hệ Medivi để mở khóa.',
   },
   result: {
     success: {
@@ -80,19 +84,24 @@ export const pay: typeof english = {
     },
     to: 'đến {{name}}',
     from: 'từ {{name}}',
-    pendingHint: 'Màn hình sẽ tự cập nhật. Bạn có thể thoát, Medivi sẽ thông báo kết quả.',
-    reference: 'Mã giao dịch',
-    time: 'Thời gian',
+    pendingHint:
+      'Màn hình sẽ tự cập nhật. Bạn có thể thoát, Medivi sẽ thông báo kết quả.',
     paidWith: 'Nguồn tiền',
     newBalance: 'Số dư mới',
-    shareReceipt: 'Chia sẻ biên lai',
     shareFailed: 'Chưa chia sẻ được biên lai. Vui lòng thử lại.',
     tryAgain: 'Thử lại',
     checkingTitle: 'Đang kiểm tra giao dịch',
-    checkingMessage: 'Kết nối bị gián đoạn trước khi có kết quả. Vui lòng không thanh toán lại.',
-    checkingHint: 'Medivi sẽ tiếp tục kiểm tra và báo kết quả, kể cả khi bạn thoát hay mở lại ứng dụng.',
+    doNotPayAgain: 'Vui lòng không thanh toán lại',
+    checkingMessage:
+      'Kết nối bị gián đoạn trước khi có kết quả, nên giao dịch có thể đã được thực hiện.',
+    checkingHint:
+      'Medivi sẽ tiếp tục kiểm tra và báo kết quả, kể cả khi bạn thoát hay mở lại ứng dụng.',
     checkLater: 'Kiểm tra sau',
+    stillChecking:
+      'Giao dịch trước vẫn đang được kiểm tra. Vui lòng chờ kết quả.',
+    receipt: 'Biên lai Medivi',
     cancelledTitle: 'Giao dịch chưa được thực hiện',
-    cancelledMessage: 'Bạn không bị trừ tiền và có thể yên tâm thử lại.',
+    nothingTaken: 'Bạn không bị trừ tiền',
+    cancelledMessage: 'Yêu cầu chưa hoàn tất nên bạn có thể yên tâm thử lại.',
   },
 }

@@ -25,12 +25,12 @@ export const token: typeof english = {
       'Mã PIN vừa được đặt lại nên trong 24 giờ bạn chỉ có thể thanh toán tại nhà thuốc, tổng cộng tối đa 1.000.000\u00A0₫.',
   },
   intro: {
-    firstDevice: {
+    first: {
       title: 'Bảo vệ tiền bằng mã PIN',
       message: 'Mỗi giao dịch được xác nhận bằng mã PIN 6 số mà chỉ bạn biết.',
       action: 'Thiết lập token',
     },
-    otherDevice: {
+    move: {
       title: 'Dùng token trên điện thoại này',
       message:
         'Token của bạn đang ở điện thoại khác. Nhập mã PIN hiện tại để chuyển sang máy này; máy cũ sẽ không thanh toán được nữa.',
@@ -72,10 +72,10 @@ export const token: typeof english = {
     currentPinHint: 'Mã 6 số bạn dùng để xác nhận giao dịch',
     newPin: 'Tạo mã PIN 6 số',
     newPinHint: 'Tránh dùng ngày sinh và dãy số dễ đoán',
-    repeatPin: 'Nhập lại mã PIN mới',
-    repeatPinHint: 'Để chắc chắn bạn không nhập nhầm',
+    repeatedPin: 'Nhập lại mã PIN mới',
+    repeatedPinHint: 'Để chắc chắn bạn không nhập nhầm',
     mismatch: 'Hai mã PIN không khớp. Vui lòng tạo lại mã PIN.',
-    step: 'Bước {{step}}/{{total}}',
+    step: 'Bước {{stepNumber}}/{{stepCount}}',
     doneTitle: 'Token đã sẵn sàng',
     doneMessage: 'Hãy dùng mã PIN để xác nhận giao dịch trên điện thoại này.',
     changedTitle: 'Đã đổi mã PIN',
@@ -87,10 +87,5 @@ export const token: typeof english = {
     warning:
       'Bạn chỉ có thể thanh toán tại nhà thuốc, tổng cộng tối đa 1.000.000\u00A0₫. Điều này bảo vệ bạn nếu SIM bị chiếm đoạt.',
     sendCode: 'Gửi mã',
-    codeTitle: 'Nhập mã trong SMS',
-    codeHint: 'Đã gửi đến {{phone}}',
-    codeLabel: 'Mã SMS',
-    resend: 'Gửi lại mã',
-    resendIn: 'Gửi lại mã sau {{time}}',
   },
 }

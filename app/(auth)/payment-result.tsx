@@ -1,0 +1,24 @@
+import { Redirect, useRouter } from 'expo-router'
+import { useEffect, useState } from 'react'
+
+import { useSubmissionResult } from '@src/hooks/use-submission-result'
+import { ResultScreen } from '@src/screens/money/result-screen'
+import { useDeferredSubmissionStore } from '@src/state/unresolved-submission'
+
+/** The result of a submission that was resolved in the background. */
+export default function PaymentResultRoute() {
+  const router = useRouter()
+  const [submission] = useState(
+    useDeferredSubmissionStore.getState().submission,
+  )
+  const resultProps = useSubmissionResult(submission, () =>
+    router.dismissTo('/'),
+  )
+
+  useEffect(
+    () => useDeferredSubmissionStore.setState({ submission: undefined }),
+    [],
+  )
+
+  return resultProps ? <ResultScreen {...resultProps} /> : <Redirect href="/" />
+}

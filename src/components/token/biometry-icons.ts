@@ -1,0 +1,7 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern'
+import ScanFace from 'lucide-react-native/icons/scan-face'
+
+export const BIOMETRY_ICONS = {
+  face: ScanFace,
+  fingerprint: FingerprintPattern,
+}

@@ -1,0 +1,8 @@
+import { useWalletFundingSource } from '@src/hooks/use-wallet-funding-source'
+import type { FundingSource } from '@src/lib/funding-source'
+
+/** Every way to pay a pharmacy, the wallet first. Empty until the wallet has loaded. */
+export function useFundingSources(): FundingSource[] {
+  const wallet = useWalletFundingSource()
+  return wallet ? [wallet] : []
+}

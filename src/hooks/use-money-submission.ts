@@ -1,0 +1,93 @@
+import { useRouter } from 'expo-router'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useAdapters } from '@src/adapters/context'
+import { isApiError } from '@src/api/errors'
+import type { Schemas } from '@src/api/types'
+import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
+import { useRefreshQueries } from '@src/hooks/use-query'
+import {
+  type SentSubmission,
+  useSubmissionResult,
+} from '@src/hooks/use-submission-result'
+import {
+  type ConfirmationRequest,
+  useTokenConfirmation,
+} from '@src/hooks/use-token-confirmation'
+import type { SubmissionRequest } from '@src/lib/funding-source'
+import { useSessionStore } from '@src/state/session-store'
+import {
+  removeSubmission,
+  saveSubmission,
+  useDeferredSubmissionStore,
+} from '@src/state/unresolved-submission'
+
+interface MoneyRequest extends Omit<ConfirmationRequest, 'action'> {
+  /**
+   * Resolves to null when nothing was sent, and throws an `ApiError` for a
+   * refusal. After any other exception the outcome counts as unknown.
+   */
+  send: (request: SubmissionRequest) => Promise<Schemas['Transaction'] | null>
+}
+
+/** Confirms a money request with the token, sends it at most once and follows it to its result. */
+export function useMoneySubmission({ onDone }: { onDone?: () => void } = {}) {
+  const { t } = useTranslation('pay')
+  const router = useRouter()
+  const { createUuid } = useAdapters()
+  const userId = useSessionStore(state => state.session?.userId)
+  const refreshQueries = useRefreshQueries()
+  const token = useTokenConfirmation()
+  const [sent, setSent] = useState<SentSubmission>()
+  const result = useSubmissionResult(
+    sent,
+    onDone ?? (() => router.dismissTo('/')),
+  )
+
+  const hasDeferredSubmission = useDeferredSubmissionStore(
+    state => state.submission !== undefined,
+  )
+  const blockedReason =
+    useMoneyBlockedReason() ??
+    (hasDeferredSubmission ? t('result.stillChecking') : undefined)
+
+  // A refusal often means that the balance or a limit on screen is stale.
+  useEffect(() => {
+    if (token.error) void refreshQueries()
+  }, [token.error, refreshQueries])
+
+  function submit({ send, summary, showsOwnProgress }: MoneyRequest): void {
+    if (blockedReason || !userId) return
+    token.confirm({
+      summary,
+      showsOwnProgress,
+      async action(getConfirmation) {
+        const submission = { idempotencyKey: createUuid(), summary }
+        await saveSubmission(userId, submission)
+        try {
+          const transaction = await send({
+            idempotencyKey: submission.idempotencyKey,
+            getConfirmation,
+          })
+          if (transaction) setSent({ ...submission, transaction })
+          else await removeSubmission(userId)
+        } catch (error) {
+          if (!isApiError(error)) return setSent(submission)
+          await removeSubmission(userId)
+          throw error
+        }
+      },
+    })
+  }
+
+  return {
+    submit,
+    blockedReason,
+    sheetProps: token.sheetProps,
+    error: token.error,
+    errorMessage: token.errorMessage,
+    transaction: result?.transaction,
+    resultProps: result && { ...result, onRetry: () => setSent(undefined) },
+  }
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next'
+
+import type { Transaction } from '@src/api/transactions'
+import { useFormatters } from '@src/hooks/use-formatters'
+import { useTransactionLabels } from '@src/hooks/use-transaction-labels'
+
+const TITLE_KINDS: Partial<
+  Record<Transaction['type'], 'payment' | 'transfer'>
+> = {
+  pay: 'payment',
+  transfer: 'transfer',
+}
+
+/** What the result screen and the shared receipt both say. It leaves out the balance, which is private. */
+export function useReceiptTexts() {
+  const { t } = useTranslation(['pay', 'transactions'])
+  const { formatDateTime } = useFormatters()
+  const { getTitle, getSourceLabel } = useTransactionLabels()
+
+  return (transaction: Transaction) => {
+    const isOutgoing = transaction.direction === 'out'
+    const sourceLabel =
+      transaction.source === 'wallet'
+        ? t('transactions:accounts.wallet')
+        : getSourceLabel(transaction)
+    return {
+      title: t(
+        `result.${transaction.status}.${TITLE_KINDS[transaction.type] ?? 'other'}`,
+      ),
+      counterparty: t(isOutgoing ? 'result.to' : 'result.from', {
+        name: getTitle(transaction),
+      }),
+      rows: [
+        {
+          label: t('transactions:detail.reference'),
+          value: transaction.reference,
+        },
+        {
+          label: t('transactions:detail.time'),
+          value: formatDateTime(transaction.createdAt),
+        },
+        {
+          label: t('result.paidWith'),
+          value: isOutgoing ? sourceLabel : undefined,
+        },
+        { label: t('review.note'), value: transaction.note },
+      ].filter(row => row.value),
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+
+import { useAdapters } from '@src/adapters/context'
+import type { Transaction } from '@src/api/transactions'
+import { showToast } from '@src/components/toast'
+import { useFormatters } from '@src/hooks/use-formatters'
+import { useReceiptTexts } from '@src/hooks/use-receipt-texts'
+
+/** Returns a function that opens the share sheet with a transaction's receipt as text. */
+export function useShareReceipt(): (transaction: Transaction) => void {
+  const { t } = useTranslation('pay')
+  const { sharing } = useAdapters()
+  const { formatMoney } = useFormatters()
+  const getReceiptTexts = useReceiptTexts()
+
+  return transaction => {
+    const { title, counterparty, rows } = getReceiptTexts(transaction)
+    const lines = [
+      t('result.receipt'),
+      title,
+      `${formatMoney(transaction.amount)} ${counterparty}`,
+      ...rows.map(({ label, value }) => `${label}: ${value}`),
+    ]
+    sharing
+      .shareText(lines.join('\n'))
+      .catch(() => showToast(t('result.shareFailed'), 'error'))
+  }
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next'
+
+import { getErrorMessage, isApiError } from '@src/api/errors'
+import { getCurrentTokenDevice } from '@src/api/token-devices'
+import { useQuery } from '@src/hooks/use-query'
+import { useServerCountdown } from '@src/hooks/use-server-countdown'
+
+/** The server's view of the user's token: its device, lock and restriction. */
+export function useTokenDevice() {
+  const { t } = useTranslation('token')
+  const query = useQuery('/token-devices/current', getCurrentTokenDevice)
+  const lockSeconds = useServerCountdown(query.data?.lockedUntil)
+
+  /** Returns the text to show under the PIN dots, and records a lock that `error` reports. */
+  function handlePinError(error: unknown): string | undefined {
+    if (isApiError(error, 'token_locked')) {
+      query.setData({ ...query.data, lockedUntil: error.details.lockedUntil })
+      return undefined
+    }
+    return isApiError(error, 'invalid_pin')
+      ? t('wrongPin', { count: error.details.remainingAttempts ?? 0 })
+      : getErrorMessage(error)
+  }
+
+  return { ...query, lockSeconds, handlePinError }
+}

@@ -1,0 +1,113 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useAdapters } from '@src/adapters/context'
+import { getErrorMessage, isApiError } from '@src/api/errors'
+import { enrolTokenDevice } from '@src/api/token-devices'
+import { useTokenDevice } from '@src/hooks/use-token-device'
+import { useTokenStorage } from '@src/hooks/use-token-storage'
+
+/** Every mode ends in the same request, which replaces the user's device and PIN. */
+const ENROLMENT_STEPS = {
+  first: ['fullName', 'newPin', 'repeatedPin'],
+  move: ['currentPin'],
+  change: ['currentPin', 'newPin', 'repeatedPin'],
+  reset: ['otpCode', 'newPin', 'repeatedPin'],
+} as const
+
+export type EnrolmentMode = keyof typeof ENROLMENT_STEPS
+type EnrolmentStep = (typeof ENROLMENT_STEPS)[EnrolmentMode][number]
+type Answers = Partial<Record<EnrolmentStep, string>>
+
+export function isEnrolmentMode(value = ''): value is EnrolmentMode {
+  return Object.keys(ENROLMENT_STEPS).includes(value)
+}
+
+/**
+ * The current step is the first one without an answer. A refusal clears only
+ * the answer at fault, so the user does not repeat the other steps.
+ */
+export function useTokenEnrolment(mode: EnrolmentMode) {
+  const { t } = useTranslation('token')
+  const { createUuid, haptics } = useAdapters()
+  const storage = useTokenStorage()
+  const device = useTokenDevice()
+  const [answers, setAnswers] = useState<Answers>({})
+  const [errorMessage, setErrorMessage] = useState<string>()
+  const [isBusy, setIsBusy] = useState(false)
+  const [enrolledPin, setEnrolledPin] = useState<string>()
+
+  const steps: readonly EnrolmentStep[] = ENROLMENT_STEPS[mode]
+  const step = steps.find(name => !answers[name]) ?? steps[0]
+
+  function rejectAnswers(
+    current: Answers,
+    names: EnrolmentStep[],
+    message: string | undefined,
+  ) {
+    haptics.notify('error')
+    setAnswers({
+      ...current,
+      ...Object.fromEntries(names.map(name => [name, undefined])),
+    })
+    setErrorMessage(message)
+  }
+
+  async function enrolDevice(complete: Answers, pin: string) {
+    // With a new ID, a lost response shows as another device, which the PIN moves back here.
+    const deviceId = createUuid()
+    const { currentPin, otpCode } = complete
+    const { secret } = await enrolTokenDevice({
+      deviceId,
+      pin,
+      currentPin,
+      otpCode,
+    })
+    await storage.saveCredential({ deviceId, secret })
+    await storage.removePin()
+    await device.setData({ ...device.data, deviceId })
+    haptics.notify('success')
+    setEnrolledPin(pin)
+  }
+
+  async function submitAnswer(answer: string) {
+    const next = { ...answers, [step]: answer }
+    setErrorMessage(undefined)
+    if (step === 'repeatedPin' && answer !== next.newPin) {
+      return rejectAnswers(next, ['newPin', 'repeatedPin'], t('setup.mismatch'))
+    }
+    if (steps.some(name => !next[name])) return setAnswers(next)
+
+    setIsBusy(true)
+    try {
+      await enrolDevice(next, next.newPin ?? answer)
+    } catch (error) {
+      if (isApiError(error, 'trivial_pin'))
+        rejectAnswers(next, ['newPin', 'repeatedPin'], error.message)
+      else if (isApiError(error) && mode !== 'first')
+        rejectAnswers(next, [steps[0]], device.handlePinError(error))
+      else rejectAnswers(next, [step], getErrorMessage(error))
+    }
+    setIsBusy(false)
+    void device.refresh()
+  }
+
+  const stepIndex = steps.indexOf(step)
+  function returnToPreviousStep() {
+    setAnswers({ ...answers, [steps[stepIndex - 1]]: undefined })
+    setErrorMessage(undefined)
+  }
+
+  return {
+    step,
+    progress: { stepNumber: stepIndex + 1, stepCount: steps.length },
+    /** Set once the enrolment has succeeded. */
+    enrolledPin,
+    errorMessage,
+    isBusy,
+    lockSeconds: device.lockSeconds,
+    restrictedUntil: device.data?.restrictedUntil,
+    submitAnswer,
+    returnToPreviousStep: stepIndex > 0 ? returnToPreviousStep : undefined,
+  }
+}

@@ -1,0 +1,54 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useAdapters } from '@src/adapters/context'
+import { useSessionStore } from '@src/state/session-store'
+
+export interface TokenCredential {
+  deviceId: string
+  secret: string
+  /** Absent until the first confirmation. */
+  lastSpentStep?: number
+}
+
+/** The signed-in user's token data in this phone's keychain. It outlives the session. */
+export function useTokenStorage() {
+  const { keychain, biometry } = useAdapters()
+  const userId = useSessionStore(state => state.session?.userId)
+  const { t } = useTranslation('token')
+
+  return useMemo(() => {
+    const credentialKey = `token:${userId}`
+    const pinKey = `token-pin:${userId}`
+    // Reading `pinKey` prompts the user, so its presence is recorded separately.
+    const hasPinKey = `token-has-pin:${userId}`
+
+    return {
+      async loadCredential(): Promise<TokenCredential | null> {
+        const json = await keychain.get(credentialKey)
+        return json ? (JSON.parse(json) as TokenCredential) : null
+      },
+      saveCredential: (credential: TokenCredential) =>
+        keychain.set(credentialKey, JSON.stringify(credential)),
+      removeCredential: () => keychain.remove(credentialKey),
+
+      hasPin: async () => Boolean(await keychain.get(hasPinKey)),
+      /** Resolves to null when the user cancels the biometric prompt. */
+      loadPin: () => biometry.getSecret(pinKey, t('biometry.prompt')),
+      /** Resolves to false when the user cancels the biometric prompt. */
+      async savePin(pin: string) {
+        const isSaved = await biometry.setSecret(
+          pinKey,
+          pin,
+          t('biometry.prompt'),
+        )
+        if (isSaved) await keychain.set(hasPinKey, 'true')
+        return isSaved
+      },
+      async removePin() {
+        await keychain.remove(hasPinKey)
+        await biometry.removeSecret(pinKey)
+      },
+    }
+  }, [keychain, biometry, userId, t])
+}

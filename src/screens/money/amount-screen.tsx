@@ -1,0 +1,108 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Button } from '@src/components/button'
+import { Chip } from '@src/components/chip'
+import { Keypad } from '@src/components/keypad/keypad'
+import { ErrorMessage, Footnote } from '@src/components/message'
+import { AmountWithWords } from '@src/components/money/amount-with-words'
+import { NoteField } from '@src/components/money/note-field'
+import { type Payee, PayeeCard } from '@src/components/money/payee'
+import { Screen } from '@src/components/screen'
+import { useAmountTexts } from '@src/hooks/use-amount-texts'
+import { useFormatters } from '@src/hooks/use-formatters'
+import {
+  appendDigits,
+  removeLastDigit,
+  suggestAmounts,
+} from '@src/lib/amount-input'
+import { type AmountLimits, findAmountViolation } from '@src/lib/amount-limits'
+
+interface AmountScreenProps {
+  title?: string
+  payee?: Payee
+  limits: AmountLimits
+  initialAmount?: number
+  initialNote?: string
+  hasNote?: boolean
+  submitLabel?: string
+  blockedReason?: string
+  onSubmit: (values: { amount: number; note: string }) => void
+  onBack: () => void
+}
+
+export function AmountScreen({
+  title,
+  payee,
+  limits,
+  initialAmount = 0,
+  initialNote = '',
+  hasNote = false,
+  submitLabel,
+  blockedReason,
+  onSubmit,
+  onBack,
+}: AmountScreenProps) {
+  const { t } = useTranslation('pay')
+  const { formatNumber } = useFormatters()
+  const { describeBalance, describeViolation } = useAmountTexts()
+  const [amount, setAmount] = useState(initialAmount)
+  const [note, setNote] = useState(initialNote)
+  const violation = findAmountViolation(amount, limits)
+  // Every amount passes below the minimum while it is typed, so that is a hint, not an error.
+  const isBelowMinimum = violation?.kind === 'minimum'
+
+  return (
+    <Screen
+      title={title ?? t('amount.title')}
+      onBack={onBack}
+      footer={
+        <>
+          <Keypad
+            cornerKey={{
+              label: '000',
+              onPress: () => setAmount(appendDigits(amount, '000')),
+            }}
+            onDigit={digit => setAmount(appendDigits(amount, digit))}
+            onDelete={() => setAmount(removeLastDigit(amount))}
+          />
+          <Footnote message={blockedReason} />
+          <Button
+            label={submitLabel ?? t('amount.review')}
+            isDisabled={Boolean(violation ?? blockedReason)}
+            onPress={() => onSubmit({ amount, note })}
+          />
+        </>
+      }
+    >
+      {payee && <PayeeCard payee={payee} />}
+      <View className="grow justify-center gap-2">
+        <AmountWithWords amount={amount} />
+        <View className="min-h-5">
+          {violation && !isBelowMinimum ? (
+            <ErrorMessage message={describeViolation(violation)} isCentered />
+          ) : (
+            <Footnote
+              message={
+                isBelowMinimum && amount > 0
+                  ? describeViolation(violation)
+                  : describeBalance(limits.balance)
+              }
+            />
+          )}
+        </View>
+        <View className="min-h-11 flex-row flex-wrap justify-center gap-x-2">
+          {suggestAmounts(amount, limits).map(suggestion => (
+            <Chip
+              key={suggestion}
+              label={formatNumber(suggestion)}
+              onPress={() => setAmount(suggestion)}
+            />
+          ))}
+        </View>
+      </View>
+      {hasNote && <NoteField note={note} onChange={setNote} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next'
+
+import { Screen } from '@src/components/screen'
+import { TokenLockedPanel } from '@src/components/token/token-notices'
+
+export function TokenLockedScreen({
+  lockSeconds,
+  onBack,
+}: {
+  lockSeconds: number
+  onBack: () => void
+}) {
+  const { t } = useTranslation('token')
+  return (
+    <Screen title={t('title')} onBack={onBack}>
+      <TokenLockedPanel lockSeconds={lockSeconds} />
+    </Screen>
+  )
+}
