@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { useAdapters } from '@src/adapters/context'
+import { useGuide } from '@src/hooks/use-guides'
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
 import { useRefreshQueries } from '@src/hooks/use-query'
 import { useTopUpInstructions } from '@src/hooks/use-wallet'
@@ -11,7 +12,7 @@ export default function TopUpRoute() {
   return (
     <TopUpScreen
       instructions={useTopUpInstructions()}
-      guide={undefined}
+      guide={useGuide('top-up').data}
       blockedReason={useMoneyBlockedReason()}
       onTopUpByBankCard={() => router.navigate('/bank-card/top-up')}
       onShare={text => sharing.shareText(text)}

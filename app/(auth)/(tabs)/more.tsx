@@ -1,6 +1,8 @@
 import { router } from 'expo-router'
 
+import { useSavedCards } from '@src/hooks/use-saved-cards'
 import { useSession } from '@src/hooks/use-session'
+import { useShareApp } from '@src/hooks/use-share-app'
 import { useUser } from '@src/hooks/use-user'
 import { type MoreDestination, MoreScreen } from '@src/screens/more/more-screen'
 import { useLanguageStore } from '@src/state/language-store'
@@ -23,10 +25,10 @@ export default function MoreRoute() {
     <MoreScreen
       user={useUser().data}
       language={useLanguageStore(state => state.language)}
-      savedCardCount={0}
+      savedCardCount={useSavedCards().data?.length ?? 0}
       unreadCount={0}
       onOpen={destination => router.navigate(PATHS[destination])}
-      onShareApp={() => undefined}
+      onShareApp={useShareApp()}
       onSignOut={useSession().signOut}
     />
   )
