@@ -1,8 +1,21 @@
 const PAYMENT_LINK = /^medivi:\/\/pay\/?\?/i
+const CHECKOUT_RETURN_LINK =
+  /^medivi:\/\/bank-card\/return\?transactionId=([\w-]+)$/
 
-/** A Medivi QR code that the phone's own camera opened goes to the server as if the app had scanned it. */
-export function redirectSystemPath({ path }: { path: string }): string {
-  return PAYMENT_LINK.test(path)
-    ? `/pay?payload=${encodeURIComponent(path)}`
-    : path
+/** Maps a link that opened the app to a route. Null keeps the current screen. */
+export function redirectSystemPath({
+  path,
+  initial,
+}: {
+  path: string
+  initial: boolean
+}): string | null {
+  // A Medivi code that the phone's own camera read goes to the server as if the app had scanned it.
+  if (PAYMENT_LINK.test(path)) return `/pay?payload=${encodeURIComponent(path)}`
+
+  // A running app already shows the bank card payment's result; after a restart its detail opens.
+  const transactionId = CHECKOUT_RETURN_LINK.exec(path)?.[1]
+  if (transactionId) return initial ? `/transactions/${transactionId}` : null
+
+  return path
 }

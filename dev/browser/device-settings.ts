@@ -13,7 +13,7 @@ export interface DeviceSettings {
   nfc: 'enabled' | 'disabled' | 'unsupported'
   biometry: 'face' | 'fingerprint' | 'none'
   isBiometryAccepted: boolean
-  /** The SMS banner, the scanner's sample codes and the card panel. */
+  /** The banner and the scanner's sample codes. */
   showsTools: boolean
 }
 

@@ -5,10 +5,11 @@ import './react-native-web-shims'
 import { registerRootComponent } from 'expo'
 import type { ReactElement } from 'react'
 
+import { CardReaderPanel } from '@dev/card-reader/card-reader-panel'
 import { setApiUrl } from '@src/api/transport'
 import { App } from '@src/app-root'
 
-import { browserAdapters } from './adapters'
+import { browserAdapters, cardReader } from './adapters'
 import { Banner } from './banner'
 import { API_URL } from './dev-api'
 import { useDeviceStore } from './device-store'
@@ -22,6 +23,7 @@ function PhonePreview(): ReactElement {
     <>
       {/* A phone's hardware does not change while the app runs, so a change restarts the app. */}
       <App key={[isRooted, nfc, biometry].join()} adapters={browserAdapters} />
+      <CardReaderPanel reader={cardReader} apiUrl={API_URL} />
       {showsTools && <Banner />}
     </>
   )

@@ -11,6 +11,7 @@ module.exports = {
   slug,
   scheme,
   version,
+  userInterfaceStyle: 'light',
   platforms: ['ios', 'android'],
   extra: { ...extra, usesFakeCard: process.env.MEDIVI_FAKE_CARD === '1' },
 }

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo'
 import Constants from 'expo-constants'
 import type { ReactElement } from 'react'
 
+import { CardReaderPanel } from '@dev/card-reader/card-reader-panel'
 import { nativeAdapters } from '@src/adapters/native-adapters'
 import { setApiUrl } from '@src/api/transport'
 import { App } from '@src/app-root'
@@ -15,7 +16,12 @@ const adapters = usesFakeCard
   : nativeAdapters
 
 function PhoneApp(): ReactElement {
-  return <App adapters={adapters} />
+  return (
+    <>
+      <App adapters={adapters} />
+      {usesFakeCard && <CardReaderPanel reader={cardReader} apiUrl={apiUrl} />}
+    </>
+  )
 }
 
 setApiUrl(apiUrl)

@@ -35,12 +35,8 @@ export class AppDriver {
     const { sessionToken, userId, token } = customer
     await customer.patch('/me', { language: this.language })
     await this.setKeychainItem('session', { token: sessionToken, userId })
-    if (token) {
-      await this.setKeychainItem(`token:${userId}`, {
-        deviceId: token.deviceId,
-        secret: token.secret,
-      })
-    }
+    if (token)
+      await this.setKeychainItem(`token-credential.${userId}`, token.credential)
     await this.page.goto(path)
   }
 

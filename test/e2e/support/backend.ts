@@ -3,6 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto'
 import { TOTP } from 'otpauth'
 
 import type { Schemas } from '@src/api/types'
+import type { TokenCredential } from '@src/hooks/use-token-storage'
 
 import { API_URL } from './stack'
 
@@ -63,8 +64,7 @@ export function createPhoneNumber(): string {
 
 /** A signed-in user of the real server. */
 export class Customer {
-  token?: { deviceId: string; secret: string; pin: string }
-  private lastTimeStep = 0
+  token?: { credential: TokenCredential; pin: string }
 
   constructor(
     readonly phone: string,
@@ -109,19 +109,19 @@ export class Customer {
       pin,
       currentPin,
     })
-    this.token = { deviceId, secret, pin }
-    this.lastTimeStep = 0
+    this.token = { credential: { deviceId, secret, lastSpentStep: 0 }, pin }
   }
 
   /** Spends the earliest time step that the server still accepts. Each 30 seconds allow three. */
   getConfirmation() {
     if (!this.token) throw new Error(`${this.phone} has no token`)
-    const { deviceId, secret, pin } = this.token
+    const { credential, pin } = this.token
+    const { deviceId, secret, lastSpentStep } = credential
     // The margin keeps the previous step from expiring while the request is on its way.
     const earliestStep = Math.floor((Date.now() + 5_000) / TIME_STEP_MS) - 1
-    this.lastTimeStep = Math.max(earliestStep, this.lastTimeStep + 1)
+    credential.lastSpentStep = Math.max(earliestStep, lastSpentStep + 1)
     const totpCode = new TOTP({ secret }).generate({
-      timestamp: this.lastTimeStep * TIME_STEP_MS,
+      timestamp: credential.lastSpentStep * TIME_STEP_MS,
     })
     return { deviceId, pin, totpCode }
   }

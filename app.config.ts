@@ -1,0 +1,160 @@
+import type { ExpoConfig } from 'expo/config'
+import { withEntitlementsPlist } from 'expo/config-plugins'
+
+import { version } from './package.json'
+
+const PRIMARY_COLOR = '#087F6B'
+const ICON_DIRECTORY = './src/assets/app-icon'
+const HEALTH_CARD_APPLICATION_ID = 'F0564E4843415244'
+
+const VARIANTS = {
+  development: { name: 'Medivi Dev', id: 'vn.medivi.wallet.dev' },
+  staging: { name: 'Medivi Staging', id: 'vn.medivi.wallet.staging' },
+  production: { name: 'Medivi', id: 'vn.medivi.wallet' },
+}
+
+const PERMISSION_TEXTS = {
+  en: {
+    NFCReaderUsageDescription:
+      'Medivi reads your health card when you hold it to the phone.',
+    NSCameraUsageDescription:
+      'Medivi uses the camera to scan payment codes and to photograph documents.',
+    NSFaceIDUsageDescription:
+      'Medivi uses Face ID to confirm payments in place of your token PIN.',
+    NSLocationWhenInUseUsageDescription:
+      'Medivi uses your location to find pharmacies near you.',
+    NSPhotoLibraryUsageDescription:
+      'Medivi opens your photos so that you can attach a document.',
+  },
+  vi: {
+    NFCReaderUsageDescription:
+      'Medivi đọc thẻ y tế khi bạn chạm thẻ vào điện thoại.',
+    NSCameraUsageDescription:
+      'Medivi dùng camera để quét mã thanh toán và chụp giấy tờ.',
+    NSFaceIDUsageDescription:
+      'Medivi dùng Face ID để xác nhận giao dịch thay cho mã PIN.',
+    NSLocationWhenInUseUsageDescription:
+      'Medivi dùng vị trí của bạn để tìm nhà thuốc ở gần.',
+    NSPhotoLibraryUsageDescription:
+      'Medivi mở thư viện ảnh để bạn đính kèm giấy tờ.',
+  },
+}
+
+function readVariant(): keyof typeof VARIANTS {
+  const variant = process.env.APP_VARIANT ?? 'production'
+  if (variant in VARIANTS) return variant as keyof typeof VARIANTS
+  throw new Error(
+    `APP_VARIANT is "${variant}"; expected one of ${Object.keys(VARIANTS).join(', ')}`,
+  )
+}
+
+function readHttpsUrl(name: string, url: string | undefined): string {
+  if (url?.startsWith('https://')) return url
+  throw new Error(
+    `${name} must be an https:// URL in staging and production builds; got "${url ?? ''}"`,
+  )
+}
+
+/** expo-notifications always asks for the push entitlement, which local alerts do not need. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, modConfig => {
+    delete modConfig.modResults['aps-environment']
+    return modConfig
+  })
+}
+
+export default function createConfig(): ExpoConfig {
+  const variant = readVariant()
+  const isDevelopment = variant === 'development'
+  const { name, id } = VARIANTS[variant]
+  const {
+    MEDIVI_API_URL,
+    MEDIVI_DOWNLOAD_URL,
+    MEDIVI_BUILD_NUMBER = '1',
+  } = process.env
+
+  return withoutPushEntitlement({
+    name,
+    slug: 'medivi',
+    scheme: 'medivi',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    backgroundColor: '#FFFFFF',
+    primaryColor: PRIMARY_COLOR,
+    icon: `${ICON_DIRECTORY}/icon.png`,
+    locales: {
+      en: { ios: PERMISSION_TEXTS.en },
+      vi: { ios: PERMISSION_TEXTS.vi },
+    },
+    ios: {
+      bundleIdentifier: id,
+      buildNumber: MEDIVI_BUILD_NUMBER,
+      infoPlist: {
+        ...PERMISSION_TEXTS.en,
+        CFBundleAllowMixedLocalizations: true,
+      },
+    },
+    android: {
+      package: id,
+      versionCode: Number(MEDIVI_BUILD_NUMBER),
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${ICON_DIRECTORY}/adaptive-icon.png`,
+        monochromeImage: `${ICON_DIRECTORY}/adaptive-icon.png`,
+        backgroundColor: PRIMARY_COLOR,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'com.google.android.c2dm.permission.RECEIVE',
+      ],
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-camera',
+        { microphonePermission: false, recordAudioAndroid: false },
+      ],
+      ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+      ['expo-image-picker', { microphonePermission: false }],
+      ['expo-localization', { supportedLocales: ['en', 'vi'] }],
+      [
+        'expo-location',
+        {
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: `${ICON_DIRECTORY}/notification.png`, color: PRIMARY_COLOR },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: `${ICON_DIRECTORY}/splash.png`,
+          imageWidth: 96,
+          backgroundColor: '#FFFFFF',
+        },
+      ],
+      [
+        'react-native-nfc-manager',
+        {
+          selectIdentifiers: [HEALTH_CARD_APPLICATION_ID],
+          includeNdefEntitlement: false,
+        },
+      ],
+    ],
+    extra: isDevelopment
+      ? { apiUrl: MEDIVI_API_URL, downloadUrl: 'https://medivi.example/app' }
+      : {
+          apiUrl: readHttpsUrl('MEDIVI_API_URL', MEDIVI_API_URL),
+          downloadUrl: readHttpsUrl('MEDIVI_DOWNLOAD_URL', MEDIVI_DOWNLOAD_URL),
+        },
+  })
+}
