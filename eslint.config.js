@@ -97,6 +97,12 @@ module.exports = defineConfig([
             "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Browser-only code belongs in dev/browser/.',
         },
+        {
+          selector:
+            "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(BottomSheet|FlashList|Image$|Svg$|SafeAreaView)/]) > JSXAttribute[name.name=/lassName$/]",
+          message:
+            'This component ignores className on a phone. Use style, or wrap it in a View.',
+        },
       ],
     },
   },

@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto'
 
 import { nativeClipboard } from '@src/adapters/clipboard'
+import { createPollingPushChannel } from '@src/adapters/polling-push-channel'
 import type { Adapters } from '@src/adapters/types'
+import { TileMapView } from '@src/components/map/tile-map-view'
 import { FakeCardReader } from '@test/fakes/fake-card-reader'
 import { nobleAesCipher } from '@test/fakes/noble-aes-cipher'
 
@@ -12,6 +14,7 @@ import { updateDevice, useDeviceStore } from './device-store'
 import { browserFileSharer } from './file-sharer'
 import { popupInAppBrowser } from './in-app-browser'
 import { browserBiometry, browserKeychain } from './keychain'
+import { browserLocalAlerts } from './local-alerts'
 import { browserNetwork } from './network'
 import { createBrowserPhotoPicker } from './photo-picker'
 import { browserScanner } from './scanner'
@@ -37,12 +40,14 @@ export const browserAdapters: Adapters = {
   haptics: { notify() {}, tap() {} },
   inAppBrowser: popupInAppBrowser,
   keychain: browserKeychain,
+  localAlerts: browserLocalAlerts,
   location: {
     async getCurrentPosition() {
       const { location: status, position } = getDevice()
       return status === 'found' ? { status, ...position } : { status }
     },
   },
+  MapView: TileMapView,
   network: browserNetwork,
   nfcReader: cardReader,
   async openSettings() {
@@ -50,6 +55,7 @@ export const browserAdapters: Adapters = {
     showBanner('Settings', 'The camera and location are now allowed.')
   },
   photoPicker: createBrowserPhotoPicker(() => getDevice().isCameraAllowed),
+  pushChannel: createPollingPushChannel(),
   scanner: browserScanner,
   sharing: browserSharing,
 }

@@ -1,6 +1,14 @@
 import { setupServer } from 'msw/native'
 
 import { coreHandlers } from './core'
+import { createNearbyHandlers } from './nearby'
+import { createNotificationHandlers } from './notifications'
+import { tokenHandlers } from './token'
 
 /** Answers with the default handlers. A test scripts other replies with `fakeApi.use(...)`. */
-export const fakeApi = setupServer(...coreHandlers)
+export const fakeApi = setupServer(
+  ...coreHandlers,
+  ...createNearbyHandlers(),
+  ...createNotificationHandlers(),
+  ...tokenHandlers,
+)

@@ -9,10 +9,13 @@ import type { FileSharer } from './file-sharer'
 import type { Haptics } from './haptics'
 import type { InAppBrowser } from './in-app-browser'
 import type { Keychain } from './keychain'
+import type { LocalAlerts } from './local-alerts'
 import type { LocationService } from './location'
+import type { MapView } from './map-view'
 import type { Network } from './network'
 import type { NfcReader } from './nfc-reader'
 import type { PhotoPicker } from './photo-picker'
+import type { PushChannel } from './push-channel'
 import type { Scanner } from './scanner'
 import type { Sharing } from './sharing'
 
@@ -29,12 +32,15 @@ export interface Adapters {
   haptics: Haptics
   inAppBrowser: InAppBrowser
   keychain: Keychain
+  localAlerts: LocalAlerts
   location: LocationService
+  MapView: MapView
   network: Network
   nfcReader: NfcReader
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>
   photoPicker: PhotoPicker
+  pushChannel: PushChannel
   scanner: Scanner
   sharing: Sharing
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { TextInput, View } from 'react-native'
 
+import { createScriptedPushChannel } from '@dev/scripted-push-channel'
 import type { Biometry } from '@src/adapters/biometry'
 import type { DatePickerProps } from '@src/adapters/date-picker'
 import type { Keychain } from '@src/adapters/keychain'
@@ -14,6 +15,8 @@ import type { Adapters } from '@src/adapters/types'
 import { FakeCardReader } from './fake-card-reader'
 import { createFakeFileSharer } from './file-sharer'
 import { createFakeInAppBrowser } from './in-app-browser'
+import { createFakeLocalAlerts } from './local-alerts'
+import { FakeMapView } from './map-view'
 import { nobleAesCipher } from './noble-aes-cipher'
 import { createFakePhotoPicker } from './photo-picker'
 
@@ -33,6 +36,7 @@ export function createFakeAdapters() {
     haptics: { notify: jest.fn(), tap: jest.fn() },
     inAppBrowser: createFakeInAppBrowser(),
     keychain: createFakeKeychain(),
+    localAlerts: createFakeLocalAlerts(),
     location: jest.mocked<LocationService>({
       getCurrentPosition: jest.fn(async () => ({
         status: 'found' as const,
@@ -40,10 +44,12 @@ export function createFakeAdapters() {
         lng: 105.8522,
       })),
     }),
+    MapView: FakeMapView,
     network: createFakeNetwork(),
     nfcReader: new FakeCardReader(),
     openSettings: jest.fn(async () => {}),
     photoPicker: createFakePhotoPicker(),
+    pushChannel: createScriptedPushChannel(),
     scanner: {
       usePermission: jest.fn((): CameraPermission => ({ status: 'granted' })),
       View: FakeScannerView,
