@@ -1,4 +1,8 @@
-import type { PushChannel, PushListener, PushMessage } from '@src/adapters/push-channel'
+import type {
+  PushChannel,
+  PushListener,
+  PushMessage,
+} from '@src/adapters/push-channel'
 
 export interface ScriptedPushChannel extends PushChannel {
   /** Delivers `message`, unless no user is registered. */

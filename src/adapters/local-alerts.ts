@@ -46,7 +46,8 @@ export const nativeLocalAlerts: LocalAlerts = {
       lockscreenVisibility: AndroidNotificationVisibility.PRIVATE,
     })
     const { status } = await getPermissionsAsync()
-    if (status === PermissionStatus.UNDETERMINED) await requestPermissionsAsync()
+    if (status === PermissionStatus.UNDETERMINED)
+      await requestPermissionsAsync()
   },
 
   async show(message) {
@@ -54,7 +55,11 @@ export const nativeLocalAlerts: LocalAlerts = {
     await scheduleNotificationAsync({
       identifier: message.id,
       // iOS stores `data` as a property list, which cannot hold null.
-      content: { title: message.title, body: message.body, data: { json: JSON.stringify(message) } },
+      content: {
+        title: message.title,
+        body: message.body,
+        data: { json: JSON.stringify(message) },
+      },
       trigger: { channelId: CHANNEL_ID },
     })
   },
@@ -62,7 +67,9 @@ export const nativeLocalAlerts: LocalAlerts = {
   onPress(listener) {
     function handleResponse(response: NotificationResponse) {
       clearLastNotificationResponse()
-      listener(JSON.parse(String(response.notification.request.content.data?.json)))
+      listener(
+        JSON.parse(String(response.notification.request.content.data?.json)),
+      )
     }
 
     const launchResponse = getLastNotificationResponse()

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { AppState } from 'react-native'
 
-import { type AppNotification, fetchNotifications } from '@src/api/notifications'
+import {
+  type AppNotification,
+  fetchNotifications,
+} from '@src/api/notifications'
 
 import type { PushChannel, PushListener } from './push-channel'
 
@@ -10,10 +13,16 @@ import type { PushChannel, PushListener } from './push-channel'
  * previous page lacked, oldest first. Items only ever leave that page, so none
  * is returned twice. The first poll returns nothing: its items are history.
  */
-async function takeNewItems(userId: string, items: AppNotification[]): Promise<AppNotification[]> {
+async function takeNewItems(
+  userId: string,
+  items: AppNotification[],
+): Promise<AppNotification[]> {
   const storageKey = `polled-notification-ids:${userId}`
   const storedIds = await AsyncStorage.getItem(storageKey)
-  await AsyncStorage.setItem(storageKey, JSON.stringify(items.map(item => item.id)))
+  await AsyncStorage.setItem(
+    storageKey,
+    JSON.stringify(items.map(item => item.id)),
+  )
   if (storedIds === null) return []
 
   const previousIds = new Set<string>(JSON.parse(storedIds))

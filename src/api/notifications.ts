@@ -19,6 +19,9 @@ export async function markNotificationRead(id: string): Promise<void> {
 }
 
 /** Marks `id` and everything older as read, so a notification that the user has not seen stays unread. */
-export async function markNotificationsReadThrough(id: string, category?: NotificationCategory): Promise<void> {
+export async function markNotificationsReadThrough(
+  id: string,
+  category?: NotificationCategory,
+): Promise<void> {
   await api.post('/notifications/read', { body: { throughId: id, category } })
 }

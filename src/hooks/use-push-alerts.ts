@@ -17,7 +17,9 @@ export function usePushAlerts(): void {
     const enabled = localAlerts.enable(i18n.t('notifications:title'))
     const cleanups = [
       localAlerts.onPress(message => openNotification(message)),
-      pushChannel.onMessage(message => void enabled.then(() => localAlerts.show(message))),
+      pushChannel.onMessage(
+        message => void enabled.then(() => localAlerts.show(message)),
+      ),
       pushChannel.register(userId),
     ]
     return () => {

@@ -46,7 +46,7 @@ export function getProvinceCenter(province: Province): Coordinates {
   return { lat: province.centreLat, lng: province.centreLng }
 }
 
-export function getCity(code: string): City | undefined {
+export function getCity(code: string | null): City | undefined {
   return cities.find(city => city.code === code)
 }
 

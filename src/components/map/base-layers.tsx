@@ -15,8 +15,18 @@ interface LayerStyle {
 // In drawing order. Foreign borders are simplified more than Vietnam's, so
 // strokes close the gaps between the two.
 const LAYER_STYLES: LayerStyle[] = [
-  { name: 'foreignLand', fill: mapColors.foreignLand, stroke: mapColors.foreignLand, strokeWidth: 1 },
-  { name: 'land', fill: mapColors.land, stroke: mapColors.land, strokeWidth: 1 },
+  {
+    name: 'foreignLand',
+    fill: mapColors.foreignLand,
+    stroke: mapColors.foreignLand,
+    strokeWidth: 1,
+  },
+  {
+    name: 'land',
+    fill: mapColors.land,
+    stroke: mapColors.land,
+    strokeWidth: 1,
+  },
   { name: 'islands', fill: 'none', stroke: mapColors.island, strokeWidth: 3 },
 ]
 
@@ -47,7 +57,11 @@ function DotGrid({ viewport }: { viewport: Viewport }) {
 export function BaseLayers({ viewport }: { viewport: Viewport }) {
   return (
     <>
-      <Rect width={viewport.width} height={viewport.height} fill={mapColors.sea} />
+      <Rect
+        width={viewport.width}
+        height={viewport.height}
+        fill={mapColors.sea}
+      />
       {LAYER_STYLES.flatMap(({ name, fill, stroke, strokeWidth }) =>
         getTilePaths(name, viewport).map(({ key, path, x, y, scale }) => (
           <Path

@@ -3,15 +3,23 @@ import { useTranslation } from 'react-i18next'
 import { type City, searchCities, searchProvinces } from '@src/lib/provinces'
 import { matchesSearch } from '@src/lib/search'
 
-import { type RegionChoiceProps, type RegionSection, RegionSheet } from './region-sheet'
+import {
+  type RegionChoiceProps,
+  type RegionSection,
+  RegionSheet,
+} from './region-sheet'
 
 /** Offers the 63 cities, grouped under their 34 provinces. */
 export function CitySheet(props: RegionChoiceProps) {
   const { t } = useTranslation('map')
 
   function describeCity({ name, formerProvinceName, province }: City) {
-    const isRedundant = province.formerProvinces.length === 1 || matchesSearch(formerProvinceName, name)
-    return isRedundant ? undefined : t('province.formerName', { name: formerProvinceName })
+    const isRedundant =
+      province.formerProvinces.length === 1 ||
+      matchesSearch(formerProvinceName, name)
+    return isRedundant
+      ? undefined
+      : t('province.formerName', { name: formerProvinceName })
   }
 
   function getSections(query: string): RegionSection[] {
@@ -20,7 +28,11 @@ export function CitySheet(props: RegionChoiceProps) {
       title: province.fullName,
       data: cities
         .filter(city => city.province === province)
-        .map(city => ({ code: city.code, title: city.name, subtitle: describeCity(city) })),
+        .map(city => ({
+          code: city.code,
+          title: city.name,
+          subtitle: describeCity(city),
+        })),
     }))
   }
 

@@ -5,7 +5,11 @@ import { Modal, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { type Coordinates, formatCoordinates } from '@src/lib/map/coordinates'
-import { DEFAULT_CITY, getProvince, getProvinceCenter } from '@src/lib/provinces'
+import {
+  DEFAULT_CITY,
+  getProvince,
+  getProvinceCenter,
+} from '@src/lib/provinces'
 
 import { SelectField } from '../field'
 import { Icon } from '../icon'
@@ -21,7 +25,12 @@ interface CoordinateFieldProps {
   isDisabled?: boolean
 }
 
-export function CoordinateField({ value, onChange, provinceCode = null, ...fieldProps }: CoordinateFieldProps) {
+export function CoordinateField({
+  value,
+  onChange,
+  provinceCode = null,
+  ...fieldProps
+}: CoordinateFieldProps) {
   const { t } = useTranslation('map')
   const [isOpen, setIsOpen] = useState(false)
   const closePicker = () => setIsOpen(false)
@@ -37,12 +46,20 @@ export function CoordinateField({ value, onChange, provinceCode = null, ...field
         onPress={() => setIsOpen(true)}
       />
       {value && <LocationPreview {...value} />}
-      <Modal visible={isOpen} animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={closePicker}>
+      <Modal
+        visible={isOpen}
+        animationType="slide"
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={closePicker}
+      >
         {/* On Android a modal is a separate window, outside the app's gesture root. */}
         <GestureHandlerRootView style={StyleSheet.absoluteFill}>
           <CoordinatePicker
             initialValue={value}
-            defaultCenter={getProvinceCenter(getProvince(provinceCode) ?? DEFAULT_CITY.province)}
+            defaultCenter={getProvinceCenter(
+              getProvince(provinceCode) ?? DEFAULT_CITY.province,
+            )}
             onConfirm={coordinates => {
               closePicker()
               onChange(coordinates)

@@ -13,6 +13,7 @@ import { Button } from '../button'
 import { Notice } from '../notice'
 import { Screen } from '../screen'
 import { TextField } from '../text-field'
+import { LocationNotice } from './location-notice'
 import { PinShape } from './pin-shape'
 import { useCoordinateDraft } from './use-coordinate-draft'
 
@@ -26,8 +27,13 @@ interface CoordinatePickerProps {
 }
 
 /** Picks a position by moving the map, from the phone's location, or as text. */
-export function CoordinatePicker({ initialValue, defaultCenter, onConfirm, onClose }: CoordinatePickerProps) {
-  const { t } = useTranslation(['map', 'common'])
+export function CoordinatePicker({
+  initialValue,
+  defaultCenter,
+  onConfirm,
+  onClose,
+}: CoordinatePickerProps) {
+  const { t } = useTranslation('map')
   const { language } = useFormatters()
   const { MapView, openSettings } = useAdapters()
   const draft = useCoordinateDraft(initialValue, defaultCenter)
@@ -35,12 +41,16 @@ export function CoordinatePicker({ initialValue, defaultCenter, onConfirm, onClo
 
   function describePosition(coordinates: Coordinates): string {
     const { name, distanceKm } = findNearestPlace(coordinates)
-    return t('picker.nearPlace', { name, distance: formatDistance(distanceKm, language) })
+    return t('picker.nearPlace', {
+      name,
+      distance: formatDistance(distanceKm, language),
+    })
   }
 
   function confirmPosition() {
     setIsSubmitted(true)
-    if (draft.coordinates) onConfirm(roundCoordinates(draft.coordinates, COORDINATE_DECIMAL_COUNT))
+    if (draft.coordinates)
+      onConfirm(roundCoordinates(draft.coordinates, COORDINATE_DECIMAL_COUNT))
   }
 
   const error = draft.text.trim() === '' ? 'empty' : draft.error
@@ -53,20 +63,19 @@ export function CoordinatePicker({ initialValue, defaultCenter, onConfirm, onClo
     >
       <View className="flex-1 overflow-hidden">
         <MapView region={draft.region} onCenterChange={draft.changeCenter} />
-        <View className="absolute inset-x-0 top-0 h-1/2 items-center justify-end" style={{ pointerEvents: 'none' }}>
+        <View
+          className="absolute inset-x-0 top-0 h-1/2 items-center justify-end"
+          style={{ pointerEvents: 'none' }}
+        >
           <PinShape isSelected />
         </View>
         <View className="absolute inset-x-4 top-3">
           {draft.locationFailure ? (
-            <Notice
-              fill="pending"
-              title={t(`location.${draft.locationFailure}`)}
+            <LocationNotice
+              failure={draft.locationFailure}
               message={t('picker.locationFailed')}
-              action={
-                draft.locationFailure === 'denied'
-                  ? { label: t('location.settings'), onPress: openSettings }
-                  : undefined
-              }
+              onOpenSettings={openSettings}
+              onRetry={draft.locate}
             />
           ) : (
             <Notice message={t('picker.instructions')} />
@@ -79,15 +88,21 @@ export function CoordinatePicker({ initialValue, defaultCenter, onConfirm, onClo
           icon={LocateFixed}
           label={t('picker.useMyLocation')}
           isLoading={draft.isLocating}
-          onPress={draft.locateUser}
+          onPress={draft.locate}
         />
         <TextField
           canPaste
           label={t('picker.coordinates')}
           placeholder="21.02850, 105.85420"
           value={draft.text}
-          hint={draft.coordinates ? describePosition(draft.coordinates) : t('picker.coordinatesHint')}
-          errorMessage={isSubmitted && error ? t(`picker.errors.${error}`) : undefined}
+          hint={
+            draft.coordinates
+              ? describePosition(draft.coordinates)
+              : t('picker.coordinatesHint')
+          }
+          errorMessage={
+            isSubmitted && error ? t(`picker.errors.${error}`) : undefined
+          }
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}

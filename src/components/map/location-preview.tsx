@@ -18,7 +18,10 @@ export function LocationPreview({ lat, lng }: Coordinates) {
     [lat, lng],
   )
   return (
-    <View aria-hidden className="h-40 overflow-hidden rounded-card border border-gray-100">
+    <View
+      aria-hidden
+      className="h-40 overflow-hidden rounded-card border border-gray-100"
+    >
       <MapView isStatic region={region} pins={pins} selectedPinId={PIN_ID} />
     </View>
   )

@@ -1,11 +1,18 @@
 import { View } from 'react-native'
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated'
 import Svg from 'react-native-svg'
 
 import type { MapViewProps } from '@src/adapters/map-view'
 import type { Marker } from '@src/lib/map/clusters'
 import { type Box, layOutPlaceLabels } from '@src/lib/map/places'
-import { type Camera, getWorldSize, type Viewport } from '@src/lib/map/projection'
+import {
+  type Camera,
+  getWorldSize,
+  type Viewport,
+} from '@src/lib/map/projection'
 import { layOutRings } from '@src/lib/map/rings'
 
 import { BaseLayers } from './base-layers'
@@ -15,7 +22,10 @@ import { getMarkerBox, MapMarker } from './map-marker'
 
 const RING_CENTER_SIZE = { width: 24, height: 24 }
 
-interface MapCanvasProps extends Pick<MapViewProps, 'region' | 'ringCenter' | 'selectedPinId' | 'isStatic'> {
+interface MapCanvasProps extends Pick<
+  MapViewProps,
+  'region' | 'ringCenter' | 'selectedPinId' | 'isStatic'
+> {
   /** Its anchor must be its centre, which is the origin of the scale transform. */
   viewport: Viewport
   liveCamera: SharedValue<Camera>
@@ -49,18 +59,25 @@ export function MapCanvas({
     }
   })
 
-  const rings = ringCenter ? layOutRings(region.center, region.radiusKm, viewport) : []
+  const rings = ringCenter
+    ? layOutRings(region.center, region.radiusKm, viewport)
+    : []
   const placeLabels = layOutPlaceLabels(viewport, [
     ...coveredBoxes,
     ...markers.map(getMarkerBox),
-    ...rings.flatMap(ring => [{ ...ring.center, ...RING_CENTER_SIZE }, ...(ring.labelBox ? [ring.labelBox] : [])]),
+    ...rings.flatMap(ring => [
+      { ...ring.center, ...RING_CENTER_SIZE },
+      ...(ring.labelBox ? [ring.labelBox] : []),
+    ]),
   ])
 
   return (
     <Animated.View style={[{ width, height }, transformStyle]}>
       <Svg width={width} height={height}>
         <BaseLayers viewport={viewport} />
-        {ringCenter && <DistanceRings rings={rings} isUserAtCenter={ringCenter === 'user'} />}
+        {ringCenter && (
+          <DistanceRings rings={rings} isUserAtCenter={ringCenter === 'user'} />
+        )}
       </Svg>
       {rings.map(ring => (
         <RingLabel key={ring.distanceKm} ring={ring} />

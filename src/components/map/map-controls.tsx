@@ -24,7 +24,13 @@ export function MapControls({ zoom, onZoomChange, onReset }: MapControlsProps) {
     <View className="gap-2">
       {onReset && (
         <View className={GROUP_CLASS_NAME}>
-          <IconButton icon={LocateFixed} size={20} tone="primary" label={t('view.reset')} onPress={onReset} />
+          <IconButton
+            icon={LocateFixed}
+            size={20}
+            tone="primary"
+            label={t('view.reset')}
+            onPress={onReset}
+          />
         </View>
       )}
       <View className={GROUP_CLASS_NAME}>

@@ -15,7 +15,12 @@ interface MapLabelProps extends Pick<TextProps, 'variant' | 'weight' | 'tone'> {
 }
 
 /** Text centred on a pixel. It ignores the font scale, on which its layout depends. */
-export function MapLabel({ text, center, backgroundClassName, ...textProps }: MapLabelProps) {
+export function MapLabel({
+  text,
+  center,
+  backgroundClassName,
+  ...textProps
+}: MapLabelProps) {
   return (
     <View
       aria-hidden

@@ -20,7 +20,12 @@ function ClusterShape({ pinCount }: { pinCount: number }) {
   return (
     <View className="rounded-full bg-primary-500/20 p-1">
       <View className="h-8 min-w-8 items-center justify-center rounded-full border-2 border-white bg-primary-500">
-        <Text variant="small" weight="bold" tone="inverse" allowFontScaling={false}>
+        <Text
+          variant="small"
+          weight="bold"
+          tone="inverse"
+          allowFontScaling={false}
+        >
           {pinCount}
         </Text>
       </View>
@@ -41,13 +46,24 @@ export function MapMarker({ marker, isSelected, onPress }: MapMarkerProps) {
   return (
     <Pressable
       role="button"
-      aria-label={isCluster ? t('view.cluster', { count: marker.pinCount }) : t('view.pin', { name: marker.pin.name })}
+      aria-label={
+        isCluster
+          ? t('view.cluster', { count: marker.pinCount })
+          : t('view.pin', { name: marker.pin.name })
+      }
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className={clsx('absolute items-center active:opacity-70', isCluster ? 'justify-center' : 'justify-end')}
+      className={clsx(
+        'absolute items-center active:opacity-70',
+        isCluster ? 'justify-center' : 'justify-end',
+      )}
       style={{ left: x - width / 2, top: y - height / 2, width, height }}
     >
-      {isCluster ? <ClusterShape pinCount={marker.pinCount} /> : <PinShape isSelected={isSelected} />}
+      {isCluster ? (
+        <ClusterShape pinCount={marker.pinCount} />
+      ) : (
+        <PinShape isSelected={isSelected} />
+      )}
     </Pressable>
   )
 }

@@ -14,13 +14,20 @@ interface ProvinceFieldProps {
   isDisabled?: boolean
 }
 
-export function ProvinceField({ value, onChange, ...fieldProps }: ProvinceFieldProps) {
+export function ProvinceField({
+  value,
+  onChange,
+  ...fieldProps
+}: ProvinceFieldProps) {
   const { t } = useTranslation('map')
   const [isOpen, setIsOpen] = useState(false)
 
   function createOption({ code, name, formerProvinces }: Province) {
     const names = formerProvinces.map(former => former.name).join(', ')
-    const subtitle = formerProvinces.length > 1 ? t('province.mergedFrom', { names }) : undefined
+    const subtitle =
+      formerProvinces.length > 1
+        ? t('province.mergedFrom', { names })
+        : undefined
     return { code, title: name, subtitle }
   }
 
@@ -36,7 +43,9 @@ export function ProvinceField({ value, onChange, ...fieldProps }: ProvinceFieldP
       <RegionSheet
         isOpen={isOpen}
         selectedCode={value}
-        getSections={query => [{ data: searchProvinces(query).map(createOption) }]}
+        getSections={query => [
+          { data: searchProvinces(query).map(createOption) },
+        ]}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />

@@ -30,19 +30,31 @@ export interface RegionChoiceProps {
   onClose: () => void
 }
 
-type RegionSheetProps = RegionChoiceProps & { getSections: (query: string) => RegionSection[] }
+type RegionSheetProps = RegionChoiceProps & {
+  getSections: (query: string) => RegionSection[]
+}
 
 /** A searchable list of provinces or cities. It closes itself after a choice. */
 export function RegionSheet(props: RegionSheetProps) {
   const { t } = useTranslation('map')
   return (
-    <Sheet isTall isOpen={props.isOpen} title={t('province.title')} onClose={props.onClose}>
+    <Sheet
+      isTall
+      isOpen={props.isOpen}
+      title={t('province.title')}
+      onClose={props.onClose}
+    >
       <SearchResults {...props} />
     </Sheet>
   )
 }
 
-function SearchResults({ getSections, selectedCode, onSelect, onClose }: RegionSheetProps) {
+function SearchResults({
+  getSections,
+  selectedCode,
+  onSelect,
+  onClose,
+}: RegionSheetProps) {
   const { t } = useTranslation('map')
   const [query, setQuery] = useState('')
 
@@ -53,7 +65,9 @@ function SearchResults({ getSections, selectedCode, onSelect, onClose }: RegionS
           title={title}
           subtitle={subtitle}
           tone={code === selectedCode ? 'primary' : 'default'}
-          trailing={code === selectedCode && <Icon icon={Check} tone="primary" />}
+          trailing={
+            code === selectedCode && <Icon icon={Check} tone="primary" />
+          }
           hasChevron={false}
           onPress={() => {
             onClose()
@@ -67,7 +81,11 @@ function SearchResults({ getSections, selectedCode, onSelect, onClose }: RegionS
   return (
     <>
       <View className="px-4 pb-2">
-        <SearchField label={t('province.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('province.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <BottomSheetSectionList<RegionOption, RegionSection>
         sections={getSections(query).filter(section => section.data.length > 0)}
@@ -84,7 +102,12 @@ function SearchResults({ getSections, selectedCode, onSelect, onClose }: RegionS
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState icon={SearchX} fill="neutral" title={t('province.noMatch')} hint={t('province.noMatchHint')} />
+          <EmptyState
+            icon={SearchX}
+            fill="neutral"
+            title={t('province.noMatch')}
+            hint={t('province.noMatchHint')}
+          />
         }
       />
     </>

@@ -3,8 +3,17 @@ import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 
 import type { MapViewProps } from '@src/adapters/map-view'
-import { createClusterIndex, getMarkers, type MapPin, type Marker } from '@src/lib/map/clusters'
-import { getPixel, projectCoordinates, type Size } from '@src/lib/map/projection'
+import {
+  createClusterIndex,
+  getMarkers,
+  type MapPin,
+  type Marker,
+} from '@src/lib/map/clusters'
+import {
+  getPixel,
+  projectCoordinates,
+  type Size,
+} from '@src/lib/map/projection'
 import { mapColors } from '@src/theme/map-colors'
 
 import { Text } from '../text'
@@ -26,8 +35,13 @@ export function TileMapView(props: MapViewProps) {
     <View
       testID="map-view"
       className="flex-1 overflow-hidden"
-      style={{ backgroundColor: mapColors.land, pointerEvents: props.isStatic ? 'none' : 'auto' }}
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      style={{
+        backgroundColor: mapColors.land,
+        pointerEvents: props.isStatic ? 'none' : 'auto',
+      }}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
     >
       {size && <MeasuredMap {...props} size={size} />}
     </View>
@@ -45,21 +59,35 @@ function MeasuredMap({
   const { region, ringCenter, selectedPinId, isStatic } = canvasProps
   const visibleHeight = size.height - insets.top - insets.bottom
   const anchor = { x: size.width / 2, y: insets.top + visibleHeight / 2 }
-  const { camera, liveCamera, gesture, isMoved, moveCamera, resetCamera } = useMapCamera({
-    region,
-    regionDiameter: Math.min(size.width, visibleHeight) - 2 * REGION_MARGIN,
-    anchor,
-    onCenterChange,
-  })
+  const { camera, liveCamera, gesture, isMoved, moveCamera, resetCamera } =
+    useMapCamera({
+      region,
+      regionDiameter: Math.min(size.width, visibleHeight) - 2 * REGION_MARGIN,
+      anchor,
+      onCenterChange,
+    })
 
   const overscan = isStatic ? 0 : OVERSCAN
   const canvasCenter = {
     x: anchor.x + overscan,
     y: Math.max(anchor.y, size.height - anchor.y) + overscan,
   }
-  const canvasOffset = { left: anchor.x - canvasCenter.x, top: anchor.y - canvasCenter.y }
-  const viewport = { camera, anchor: canvasCenter, width: 2 * canvasCenter.x, height: 2 * canvasCenter.y }
-  const topInsetBox = { x: canvasCenter.x, y: insets.top / 2 - canvasOffset.top, width: size.width, height: insets.top }
+  const canvasOffset = {
+    left: anchor.x - canvasCenter.x,
+    top: anchor.y - canvasCenter.y,
+  }
+  const viewport = {
+    camera,
+    anchor: canvasCenter,
+    width: 2 * canvasCenter.x,
+    height: 2 * canvasCenter.y,
+  }
+  const topInsetBox = {
+    x: canvasCenter.x,
+    y: insets.top / 2 - canvasOffset.top,
+    width: size.width,
+    height: insets.top,
+  }
 
   // The selected pin is never clustered, and is last so that it is drawn on top.
   const clusterIndex = useMemo(
@@ -70,7 +98,12 @@ function MeasuredMap({
     ...getMarkers(clusterIndex, viewport),
     ...pins
       .filter(pin => pin.id === selectedPinId)
-      .map(pin => ({ pin, pinCount: 1, coordinates: pin, pixel: getPixel(pin, viewport) })),
+      .map(pin => ({
+        pin,
+        pinCount: 1,
+        coordinates: pin,
+        pixel: getPixel(pin, viewport),
+      })),
   ]
 
   function handleMarkerPress({ pin, coordinates, expansionZoom }: Marker) {
@@ -96,13 +129,24 @@ function MeasuredMap({
           </View>
         </View>
       </GestureDetector>
-      <View className="absolute left-4" style={{ bottom: insets.bottom + 2, pointerEvents: 'none' }}>
-        <Text variant="caption" tone="secondary" allowFontScaling={false} style={{ fontSize: 10 }}>
+      <View
+        className="absolute left-4"
+        style={{ bottom: insets.bottom + 2, pointerEvents: 'none' }}
+      >
+        <Text
+          variant="caption"
+          tone="secondary"
+          allowFontScaling={false}
+          style={{ fontSize: 10 }}
+        >
           {ATTRIBUTION}
         </Text>
       </View>
       {!isStatic && (
-        <View className="absolute right-3" style={{ bottom: insets.bottom + 10 }}>
+        <View
+          className="absolute right-3"
+          style={{ bottom: insets.bottom + 10 }}
+        >
           <MapControls
             zoom={camera.zoom}
             onZoomChange={zoom => moveCamera({ ...camera, zoom })}

@@ -1,47 +1,52 @@
 import { useState } from 'react'
 
-import { useAdapters } from '@src/adapters/context'
 import type { MapRegion } from '@src/adapters/map-view'
-import { type Coordinates, formatCoordinates, parseCoordinates } from '@src/lib/map/coordinates'
-import type { LocationFailure } from '@src/lib/map/location'
+import { useLocate } from '@src/hooks/use-locate'
+import {
+  type Coordinates,
+  formatCoordinates,
+  parseCoordinates,
+} from '@src/lib/map/coordinates'
 
 const CITY_RADIUS_KM = 5
-const POSITION_RADIUS_KM = 1
+const POSITION_RADIUS_KM = 1.5
 
 /** The coordinate picker's state. The text is the only source of the chosen position. */
-export function useCoordinateDraft(initialValue: Coordinates | null, defaultCenter: Coordinates) {
-  const { location } = useAdapters()
-  const [text, setText] = useState(initialValue ? formatCoordinates(initialValue) : '')
+export function useCoordinateDraft(
+  initialValue: Coordinates | null,
+  defaultCenter: Coordinates,
+) {
+  const [text, setText] = useState(
+    initialValue ? formatCoordinates(initialValue) : '',
+  )
   const [region, setRegion] = useState<MapRegion>({
     center: initialValue ?? defaultCenter,
     radiusKm: initialValue ? POSITION_RADIUS_KM : CITY_RADIUS_KM,
   })
-  const [isLocating, setIsLocating] = useState(false)
-  const [locationFailure, setLocationFailure] = useState<LocationFailure>()
 
-  function changeText(nextText: string) {
+  function showText(nextText: string) {
     setText(nextText)
-    setLocationFailure(undefined)
     const { coordinates } = parseCoordinates(nextText)
-    if (coordinates) setRegion({ center: coordinates, radiusKm: POSITION_RADIUS_KM })
+    if (coordinates)
+      setRegion({ center: coordinates, radiusKm: POSITION_RADIUS_KM })
   }
 
-  async function locateUser() {
-    setIsLocating(true)
-    const result = await location.getCurrentPosition()
-    setIsLocating(false)
-    if (result.status === 'found') changeText(formatCoordinates(result))
-    else setLocationFailure(result.status)
-  }
+  const { cancelLocating, ...locating } = useLocate(position =>
+    showText(formatCoordinates(position)),
+  )
 
   return {
     ...parseCoordinates(text),
+    ...locating,
     text,
     region,
-    isLocating,
-    locationFailure,
-    changeText,
-    changeCenter: (center: Coordinates) => setText(formatCoordinates(center)),
-    locateUser,
+    changeText(nextText: string) {
+      cancelLocating()
+      showText(nextText)
+    },
+    changeCenter(center: Coordinates) {
+      cancelLocating()
+      setText(formatCoordinates(center))
+    },
   }
 }

@@ -4,12 +4,24 @@ import { useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { MapViewProps } from '@src/adapters/map-view'
-import { clampCamera, fitCamera, panCamera, scaleCamera } from '@src/lib/map/camera'
-import { type Camera, type Point, unprojectPoint } from '@src/lib/map/projection'
+import {
+  clampCamera,
+  fitCamera,
+  panCamera,
+  scaleCamera,
+} from '@src/lib/map/camera'
+import {
+  type Camera,
+  type Point,
+  unprojectPoint,
+} from '@src/lib/map/projection'
 
 const TRANSITION_DURATION_MS = 220
 
-interface CameraOptions extends Pick<MapViewProps, 'region' | 'onCenterChange'> {
+interface CameraOptions extends Pick<
+  MapViewProps,
+  'region' | 'onCenterChange'
+> {
   /** The width at which the region is drawn, in pixels. */
   regionDiameter: number
   /** The pixel of the map's view at which the camera's position is drawn. */
@@ -20,18 +32,28 @@ interface CameraOptions extends Pick<MapViewProps, 'region' | 'onCenterChange'> 
  * Gestures change `liveCamera` on the UI thread, without rendering. `camera`,
  * from which the map is drawn, is updated when a gesture ends.
  */
-export function useMapCamera({ region, regionDiameter, anchor, onCenterChange }: CameraOptions) {
+export function useMapCamera({
+  region,
+  regionDiameter,
+  anchor,
+  onCenterChange,
+}: CameraOptions) {
   const fittedCamera = useMemo(
     () => fitCamera(region.center, region.radiusKm, regionDiameter),
     [region, regionDiameter],
   )
-  const [userMove, setUserMove] = useState<{ region: typeof region; camera: Camera }>()
+  const [userMove, setUserMove] = useState<{
+    region: typeof region
+    camera: Camera
+  }>()
   const isMoved = userMove?.region === region
   const camera = isMoved ? userMove.camera : fittedCamera
 
   const liveCamera = useSharedValue({ ...camera })
   useEffect(() => {
-    liveCamera.set(withTiming({ ...camera }, { duration: TRANSITION_DURATION_MS }))
+    liveCamera.set(
+      withTiming({ ...camera }, { duration: TRANSITION_DURATION_MS }),
+    )
   }, [camera, liveCamera])
 
   function moveCamera(target: Camera) {

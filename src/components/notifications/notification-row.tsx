@@ -13,25 +13,41 @@ import { formatTime } from '@src/lib/dates'
 import { IconCircle } from '../icon'
 import { Text } from '../text'
 
-const CATEGORY_ICONS = { wallet: Wallet, card: HeartPulse, bankCard: CreditCard, system: ShieldCheck }
+const CATEGORY_ICONS = {
+  wallet: Wallet,
+  card: HeartPulse,
+  bankCard: CreditCard,
+  system: ShieldCheck,
+}
 
 interface NotificationRowProps {
   notification: AppNotification
   onPress: () => void
 }
 
-export function NotificationRow({ notification, onPress }: NotificationRowProps) {
+export function NotificationRow({
+  notification,
+  onPress,
+}: NotificationRowProps) {
   const { t } = useTranslation('notifications')
   const { title, body, category, pharmacyId, read: isRead } = notification
   const time = formatTime(notification.createdAt)
   return (
     <Pressable
       role="button"
-      aria-label={[...(isRead ? [] : [t('unread')]), title, time, body].join(', ')}
+      aria-label={[...(isRead ? [] : [t('unread')]), title, time, body].join(
+        ', ',
+      )}
       onPress={() => onPress()}
-      className={clsx('-mx-2 mb-1 flex-row gap-3 rounded-card px-2 py-2.5 active:opacity-70', !isRead && 'bg-primary-50')}
+      className={clsx(
+        '-mx-2 mb-1 flex-row gap-3 rounded-card px-2 py-2.5 active:opacity-70',
+        !isRead && 'bg-primary-50',
+      )}
     >
-      <IconCircle icon={pharmacyId ? Store : CATEGORY_ICONS[category]} fill={isRead ? 'neutral' : 'solid'} />
+      <IconCircle
+        icon={pharmacyId ? Store : CATEGORY_ICONS[category]}
+        fill={isRead ? 'neutral' : 'solid'}
+      />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2">
           <Text weight={isRead ? 'medium' : 'bold'} className="flex-1">
@@ -41,7 +57,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             <Text variant="caption" tone="secondary" isTabular>
               {time}
             </Text>
-            {!isRead && <View className="h-2 w-2 rounded-full bg-primary-500" />}
+            {!isRead && (
+              <View className="h-2 w-2 rounded-full bg-primary-500" />
+            )}
           </View>
         </View>
         <Text variant="small" tone={isRead ? 'secondary' : 'default'}>

@@ -1,6 +1,5 @@
 export const map = {
   mode: { nearMe: 'Near me', province: 'Province' },
-  radiusLabel: 'Within {{radius}} km',
   view: {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
@@ -18,13 +17,12 @@ export const map = {
     settings: 'Settings',
   },
   results: {
-    searching: 'Searching within {{radius}} km…',
     title: 'Pharmacies within {{radius}} km',
     count_one: '{{count}} pharmacy within {{radius}} km',
     count_other: '{{count}} pharmacies within {{radius}} km',
     partial: 'The map shows the nearest {{shownCount}}. Scroll for more.',
     empty: 'No pharmacies within {{radius}} km',
-    emptyHint: 'None here accepts Medivi yet.',
+    emptyHint: 'No pharmacy in this area accepts Medivi yet.',
     expandRadius: 'Search within {{radius}} km',
     changeProvince: 'Choose another province',
     expandList: 'Expand the list',
@@ -44,26 +42,33 @@ export const map = {
     distanceFromUser: '{{distance}} from you',
     distanceFromCity: '{{distance}} from central {{city}}',
     address: 'Address',
-    code: 'Pharmacy code',
+    phone: 'Phone',
     acceptedMethods: 'Accepted here',
-    methods: { wallet: 'Medivi wallet', card: 'Health card', bankCard: 'Bank card' },
+    methods: {
+      wallet: 'Medivi wallet',
+      card: 'Health card',
+      bankCard: 'Bank card',
+    },
     pay: 'Pay this pharmacy',
   },
   picker: {
     label: 'Location on the map',
     placeholder: 'Pick on the map',
     title: 'Pharmacy location',
-    instructions: 'At the pharmacy now? Use your location. Otherwise paste its coordinates or drag the map.',
+    instructions:
+      'At the pharmacy now? Use your location. Otherwise paste its coordinates or drag the map.',
     useMyLocation: 'Use my location',
     locationFailed: 'Paste the coordinates or drag the map instead.',
     coordinates: 'Coordinates',
-    coordinatesHint: 'In a map app, press and hold the spot, then copy its coordinates.',
+    coordinatesHint:
+      'In a map app, press and hold the spot, then copy its coordinates.',
     nearPlace: '{{distance}} from {{name}}',
     confirm: 'Use this location',
     errors: {
       empty: 'Use your location, drag the map or enter coordinates first.',
       unreadable: 'Enter two numbers, such as 21.02850, 105.85420.',
-      shortLink: 'This link has no coordinates. Open it, press and hold the spot, and copy the two numbers.',
+      shortLink:
+        'This link has no coordinates. Open it, press and hold the spot, and copy the two numbers.',
       outsideVietnam: 'These coordinates are outside Vietnam.',
     },
   },

@@ -1,6 +1,12 @@
 export const notifications = {
   title: 'Notifications',
-  categories: { all: 'All', wallet: 'Wallet', card: 'Health card', bankCard: 'Bank card', system: 'System' },
+  categories: {
+    all: 'All',
+    wallet: 'Wallet',
+    card: 'Health card',
+    bankCard: 'Bank card',
+    system: 'System',
+  },
   unread: 'Unread',
   markAllRead: 'Mark all as read',
   empty: 'No notifications yet',

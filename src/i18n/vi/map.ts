@@ -2,7 +2,6 @@ import type { map as english } from '../en/map'
 
 export const map: typeof english = {
   mode: { nearMe: 'Gần tôi', province: 'Tỉnh, thành' },
-  radiusLabel: 'Trong {{radius}} km',
   view: {
     zoomIn: 'Phóng to',
     zoomOut: 'Thu nhỏ',
@@ -20,7 +19,6 @@ export const map: typeof english = {
     settings: 'Cài đặt',
   },
   results: {
-    searching: 'Đang tìm trong {{radius}} km…',
     title: 'Nhà thuốc trong {{radius}} km',
     count_one: '{{count}} nhà thuốc trong {{radius}} km',
     count_other: '{{count}} nhà thuốc trong {{radius}} km',
@@ -46,26 +44,33 @@ export const map: typeof english = {
     distanceFromUser: 'Cách bạn {{distance}}',
     distanceFromCity: 'Cách trung tâm {{city}} {{distance}}',
     address: 'Địa chỉ',
-    code: 'Mã nhà thuốc',
+    phone: 'Điện thoại',
     acceptedMethods: 'Nhận thanh toán bằng',
-    methods: { wallet: 'Ví Medivi', card: 'Thẻ y tế', bankCard: 'Thẻ ngân hàng' },
+    methods: {
+      wallet: 'Ví Medivi',
+      card: 'Thẻ y tế',
+      bankCard: 'Thẻ ngân hàng',
+    },
     pay: 'Thanh toán cho nhà thuốc',
   },
   picker: {
     label: 'Vị trí trên bản đồ',
     placeholder: 'Chọn trên bản đồ',
     title: 'Vị trí nhà thuốc',
-    instructions: 'Nếu đang ở nhà thuốc, hãy dùng vị trí của bạn. Bạn cũng có thể dán tọa độ hoặc kéo bản đồ.',
+    instructions:
+      'Nếu đang ở nhà thuốc, hãy dùng vị trí của bạn. Bạn cũng có thể dán tọa độ hoặc kéo bản đồ.',
     useMyLocation: 'Dùng vị trí của tôi',
     locationFailed: 'Hãy dán tọa độ hoặc kéo bản đồ.',
     coordinates: 'Tọa độ',
-    coordinatesHint: 'Trong ứng dụng bản đồ, nhấn giữ vị trí rồi sao chép tọa độ.',
+    coordinatesHint:
+      'Trong ứng dụng bản đồ, nhấn giữ vị trí rồi sao chép tọa độ.',
     nearPlace: 'Cách {{name}} {{distance}}',
     confirm: 'Dùng vị trí này',
     errors: {
       empty: 'Hãy dùng vị trí của bạn, kéo bản đồ hoặc nhập tọa độ trước.',
       unreadable: 'Nhập hai số, ví dụ 21.02850, 105.85420.',
-      shortLink: 'Liên kết này không có tọa độ. Hãy mở liên kết, nhấn giữ vị trí rồi sao chép hai số tọa độ.',
+      shortLink:
+        'Liên kết này không có tọa độ. Hãy mở liên kết, nhấn giữ vị trí rồi sao chép hai số tọa độ.',
       outsideVietnam: 'Tọa độ này nằm ngoài Việt Nam.',
     },
   },

@@ -2,7 +2,13 @@ import type { notifications as english } from '../en/notifications'
 
 export const notifications: typeof english = {
   title: 'Thông báo',
-  categories: { all: 'Tất cả', wallet: 'Ví', card: 'Thẻ y tế', bankCard: 'Thẻ ngân hàng', system: 'Hệ thống' },
+  categories: {
+    all: 'Tất cả',
+    wallet: 'Ví',
+    card: 'Thẻ y tế',
+    bankCard: 'Thẻ ngân hàng',
+    system: 'Hệ thống',
+  },
   unread: 'Chưa đọc',
   markAllRead: 'Đánh dấu tất cả đã đọc',
   empty: 'Chưa có thông báo',

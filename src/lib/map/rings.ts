@@ -1,6 +1,11 @@
 import type { Coordinates } from './coordinates'
 import type { Box } from './places'
-import { getPixel, getPixelsPerKm, type Point, type Viewport } from './projection'
+import {
+  getPixel,
+  getPixelsPerKm,
+  type Point,
+  type Viewport,
+} from './projection'
 
 export interface Ring {
   distanceKm: number
@@ -18,24 +23,35 @@ const MIN_RING_SPACING_PIXELS = 26
 const LABEL_SIZE = { width: 56, height: 22 }
 
 /** Returns evenly spaced rings up to `radiusKm`, as many as stay readable. */
-export function layOutRings(coordinates: Coordinates, radiusKm: number, viewport: Viewport): Ring[] {
+export function layOutRings(
+  coordinates: Coordinates,
+  radiusKm: number,
+  viewport: Viewport,
+): Ring[] {
   const pixelsPerKm = getPixelsPerKm(coordinates.lat, viewport.camera.zoom)
   const center = getPixel(coordinates, viewport)
   const intervalKm =
     RING_INTERVALS_KM.find(
-      interval => radiusKm / interval <= MAX_RING_COUNT && interval * pixelsPerKm >= MIN_RING_SPACING_PIXELS,
+      interval =>
+        radiusKm / interval <= MAX_RING_COUNT &&
+        interval * pixelsPerKm >= MIN_RING_SPACING_PIXELS,
     ) ?? radiusKm
 
-  return Array.from({ length: Math.ceil(radiusKm / intervalKm) }, (_, index) => {
-    const distanceKm = Math.min((index + 1) * intervalKm, radiusKm)
-    const radius = distanceKm * pixelsPerKm
-    return {
-      distanceKm,
-      center,
-      radius,
-      isOutermost: distanceKm === radiusKm,
-      labelBox:
-        radius >= MIN_RING_SPACING_PIXELS ? { x: center.x, y: center.y - radius, ...LABEL_SIZE } : undefined,
-    }
-  })
+  return Array.from(
+    { length: Math.ceil(radiusKm / intervalKm) },
+    (_, index) => {
+      const distanceKm = Math.min((index + 1) * intervalKm, radiusKm)
+      const radius = distanceKm * pixelsPerKm
+      return {
+        distanceKm,
+        center,
+        radius,
+        isOutermost: distanceKm === radiusKm,
+        labelBox:
+          radius >= MIN_RING_SPACING_PIXELS
+            ? { x: center.x, y: center.y - radius, ...LABEL_SIZE }
+            : undefined,
+      }
+    },
+  )
 }

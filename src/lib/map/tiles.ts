@@ -20,8 +20,10 @@ export interface TilePath {
   scale: number
 }
 
-const layers: Record<LayerName, Partial<Record<string, string>>> =
-  tileSet.layers
+const layers: Record<
+  LayerName,
+  Partial<Record<string, string>>
+> = tileSet.layers
 
 function getTileZoom(cameraZoom: number): number {
   const [minZoom] = tileSet.zoomLevels

@@ -3,7 +3,10 @@ import CheckCheck from 'lucide-react-native/icons/check-check'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
-import type { AppNotification, NotificationCategory } from '@src/api/notifications'
+import type {
+  AppNotification,
+  NotificationCategory,
+} from '@src/api/notifications'
 import { Button } from '@src/components/button'
 import { Chip } from '@src/components/chip'
 import { EmptyState } from '@src/components/empty-state'
@@ -12,7 +15,13 @@ import { PagedList } from '@src/components/paged-list'
 import type { PagedQueryState } from '@src/components/query-state'
 import { Screen } from '@src/components/screen'
 
-const CATEGORY_FILTERS = [undefined, 'wallet', 'card', 'bankCard', 'system'] as const
+const CATEGORY_FILTERS = [
+  undefined,
+  'wallet',
+  'card',
+  'bankCard',
+  'system',
+] as const
 
 interface NotificationsScreenProps {
   query: PagedQueryState<AppNotification>
@@ -40,7 +49,16 @@ export function NotificationsScreen({
       title={t('title')}
       onBack={onBack}
       isScrollable={false}
-      footer={canMarkAllRead && <Button variant="secondary" icon={CheckCheck} label={t('markAllRead')} onPress={onMarkAllRead} />}
+      footer={
+        canMarkAllRead && (
+          <Button
+            variant="secondary"
+            icon={CheckCheck}
+            label={t('markAllRead')}
+            onPress={onMarkAllRead}
+          />
+        )
+      }
     >
       <View>
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -61,9 +79,18 @@ export function NotificationsScreen({
         query={query}
         getTimestamp={notification => notification.createdAt}
         renderItem={notification => (
-          <NotificationRow notification={notification} onPress={() => onNotificationPress(notification)} />
+          <NotificationRow
+            notification={notification}
+            onPress={() => onNotificationPress(notification)}
+          />
         )}
-        emptyState={<EmptyState icon={Bell} title={t('empty')} hint={t(`emptyHints.${category ?? 'all'}`)} />}
+        emptyState={
+          <EmptyState
+            icon={Bell}
+            title={t('empty')}
+            hint={t(`emptyHints.${category ?? 'all'}`)}
+          />
+        }
       />
     </Screen>
   )

@@ -1,2 +1,0 @@
-/** Why the phone gave no position. */
-export type LocationFailure = 'denied' | 'disabled' | 'timeout'
