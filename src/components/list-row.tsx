@@ -41,6 +41,7 @@ interface ListRowProps extends RowTextProps {
   /** Defaults to true for a row with `onPress`. */
   hasChevron?: boolean
   isDisabled?: boolean
+  isSelected?: boolean
   accessibilityLabel?: string
   onPress?: () => void
 }
@@ -54,6 +55,7 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined,
   isDisabled = false,
+  isSelected,
   accessibilityLabel,
   ...textProps
 }: ListRowProps) {
@@ -81,6 +83,7 @@ export function ListRow({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(

@@ -60,7 +60,7 @@ export function PagedList<Item extends { id: string | number }>({
       )}
       ListHeaderComponent={
         <View className="gap-3 px-4 pb-2 pt-1">
-          <StaleDataBanner query={query} />
+          {query.data && <StaleDataBanner query={query} />}
           {header}
         </View>
       }

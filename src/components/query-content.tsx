@@ -29,7 +29,7 @@ export function QueryPlaceholder<Data>({
 /** Says that the data on screen may be out of date, and why. */
 export function StaleDataBanner<Data>({ query }: QueryProps<Data>) {
   const { t } = useTranslation()
-  if (query.data === undefined) return null
+
   if (query.isOffline)
     return <OfflineBanner updatedAt={query.updatedAt} onRetry={query.refresh} />
   if (query.errorMessage === undefined) return null

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
+import { useUnreadCount } from '@src/hooks/use-notifications'
 import { useRefreshQueries } from '@src/hooks/use-query'
 import { useRecentTransactions } from '@src/hooks/use-transactions'
 import { useWallet } from '@src/hooks/use-wallet'
@@ -13,7 +14,7 @@ export default function HomeRoute() {
     <HomeScreen
       wallet={useWallet()}
       transactions={useRecentTransactions()}
-      unreadCount={0}
+      unreadCount={useUnreadCount()}
       blockedReason={useMoneyBlockedReason()}
       isBalanceHidden={isBalanceHidden}
       onToggleBalance={toggleBalance}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 
+import { useUnreadCount } from '@src/hooks/use-notifications'
 import { useSavedCards } from '@src/hooks/use-saved-cards'
 import { useSession } from '@src/hooks/use-session'
 import { useShareApp } from '@src/hooks/use-share-app'
@@ -26,7 +27,7 @@ export default function MoreRoute() {
       user={useUser().data}
       language={useLanguageStore(state => state.language)}
       savedCardCount={useSavedCards().data?.length ?? 0}
-      unreadCount={0}
+      unreadCount={useUnreadCount()}
       onOpen={destination => router.navigate(PATHS[destination])}
       onShareApp={useShareApp()}
       onSignOut={useSession().signOut}

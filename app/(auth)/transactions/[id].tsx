@@ -2,6 +2,7 @@ import { type Href, router, useLocalSearchParams } from 'expo-router'
 
 import type { Transaction } from '@src/api/transactions'
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
+import { useShareReceipt } from '@src/hooks/use-share-receipt'
 import { useTransaction } from '@src/hooks/use-transactions'
 import type { FollowUp } from '@src/lib/follow-up'
 import { TransactionDetailScreen } from '@src/screens/transactions/transaction-detail-screen'
@@ -29,7 +30,7 @@ export default function TransactionDetailRoute() {
       onFollowUp={(followUp, transaction) =>
         router.navigate(getFollowUpHref(followUp, transaction))
       }
-      onShareReceipt={() => undefined}
+      onShareReceipt={useShareReceipt()}
       onReportProblem={() =>
         router.navigate({
           pathname: '/feedback',

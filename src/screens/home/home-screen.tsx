@@ -80,7 +80,10 @@ export function HomeScreen(props: HomeScreenProps) {
           </View>
         </View>
         <View className="gap-3 px-4 pb-4 pt-3">
-          <StaleDataBanner query={{ ...wallet, refresh: onRefresh }} />
+          {/* Without transactions, their placeholder already reports the failure. */}
+          {transactions.data && (
+            <StaleDataBanner query={{ ...wallet, refresh: onRefresh }} />
+          )}
           {isBlocked && !wallet.isOffline && (
             <Notice fill="error" icon={ShieldAlert} message={blockedReason} />
           )}
