@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { ReactElement, ReactNode, Ref } from 'react'
 import { View } from 'react-native'
 
 import { useFormatters } from '@src/hooks/use-formatters'
@@ -20,6 +20,9 @@ interface PagedListProps<Item> {
   header?: ReactNode
   emptyState: ReactElement
   skeleton?: ReactNode
+  /** The height of whatever covers the end of the list. */
+  bottomInset?: number
+  ref?: Ref<FlashListRef<Item>>
 }
 
 /** A virtualised list with pull to refresh and every query state. It brings its own gutter. */
@@ -30,6 +33,8 @@ export function PagedList<Item extends { id: string | number }>({
   header,
   emptyState,
   skeleton,
+  bottomInset = 0,
+  ref,
 }: PagedListProps<Item>) {
   const { formatDayHeader } = useFormatters()
   const refreshControl = usePullToRefresh(query.refresh)
@@ -50,6 +55,8 @@ export function PagedList<Item extends { id: string | number }>({
 
   return (
     <FlashList
+      ref={ref}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       data={query.data}
       keyExtractor={item => String(item.id)}
       renderItem={({ item, index }) => (
