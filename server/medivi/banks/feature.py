@@ -1,0 +1,4 @@
+from medivi.banks.routes import router
+from medivi.feature import Feature
+
+FEATURE = Feature(routers=[router])

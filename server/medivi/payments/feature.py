@@ -1,0 +1,4 @@
+from medivi.feature import Feature
+from medivi.payments.routes import router
+
+FEATURE = Feature(routers=[router])

@@ -1,0 +1,4 @@
+from medivi.feature import Feature
+from medivi.token_devices.routes import router
+
+FEATURE = Feature(routers=[router])

@@ -1,0 +1,3 @@
+from medivi.feature import Feature
+
+FEATURE = Feature()
