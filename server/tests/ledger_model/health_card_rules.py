@@ -1,0 +1,5 @@
+from tests.ledger_model.base import LedgerModel
+
+
+class HealthCardRules(LedgerModel):
+    pass
