@@ -1,7 +1,7 @@
 import { api } from './client'
 import type { Schemas } from './types'
 
-export async function fetchSavedCards() {
+export async function listSavedCards() {
   return (await api.get('/saved-cards')).items
 }
 
@@ -23,7 +23,7 @@ export function createBankCardTopUp(
   return api.post('/top-ups/bankcard', { body, idempotencyKey })
 }
 
-export function fetchBankCardPayment(id: string) {
+export function getBankCardPayment(id: string) {
   return api.get('/payments/{id}', { path: { id } })
 }
 

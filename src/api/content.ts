@@ -1,15 +1,15 @@
 import { api } from './client'
 import type { Schemas } from './types'
 
-export async function fetchGuides() {
+export async function listGuides() {
   return (await api.get('/guides')).items
 }
 
-export function fetchGuide(slug: string) {
+export function getGuide(slug: string) {
   return api.get('/guides/{slug}', { path: { slug } })
 }
 
-export function fetchNews(cursor: string | undefined) {
+export function listNews(cursor: string | undefined) {
   return api.get('/news', { query: { cursor } })
 }
 

@@ -1,9 +1,9 @@
-import { fetchNews } from '@src/api/content'
+import { listNews } from '@src/api/content'
 import { useLanguageStore } from '@src/state/language-store'
 
 import { usePagedQuery } from './use-paged-query'
 
 export function useNews() {
   const language = useLanguageStore(state => state.language)
-  return usePagedQuery(['/news', language], fetchNews)
+  return usePagedQuery(['/news', language], listNews)
 }

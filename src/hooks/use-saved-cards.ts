@@ -1,8 +1,8 @@
-import { fetchSavedCards } from '@src/api/bank-cards'
+import { listSavedCards } from '@src/api/bank-cards'
 
 import { useQuery } from './use-query'
 
-/** The card book, most recently used card first. */
+/** The card book, newest card first. */
 export function useSavedCards() {
-  return useQuery('/saved-cards', fetchSavedCards)
+  return useQuery('/saved-cards', listSavedCards)
 }

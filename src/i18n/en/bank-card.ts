@@ -29,15 +29,9 @@ export const bankCard = {
     balance: 'Balance {{amount}}',
     submit: 'Top up {{amount}}',
     summary: '{{amount}} to your wallet',
-    footnote: "Next, confirm on the card gateway's page",
   },
   checkout: {
-    title: 'Finish on the payment page',
-    message:
-      'Enter the code from your bank there by {{time}}. If you already did, please wait.',
-    processingTitle: 'Waiting for your bank',
-    processingMessage:
-      "Your bank has not answered yet. Please don't pay again.",
+    processing: "Your bank has not answered yet. Please don't pay again.",
     open: 'Open payment page',
     openFailed: "The payment page couldn't be opened. Try again.",
     cancel: 'Cancel payment',

@@ -22,9 +22,8 @@ export const content = {
   feedback: {
     title: 'Feedback',
     heading: 'How can we do better?',
-    hint: 'Tell us about a problem or an idea. If we need to know more, we contact you on your phone number.',
+    hint: 'We read every message, and call you if we need to know more.',
     transactionHeading: 'What went wrong?',
-    transaction: 'About this transaction',
     label: 'Your message',
     placeholder: 'Write your message here',
     safety: 'Never include your PIN, an SMS code or a full card number.',

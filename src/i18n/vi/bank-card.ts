@@ -6,7 +6,7 @@ export const bankCard: typeof english = {
     emptyTitle: 'Chưa có thẻ nào được lưu',
     emptyHint:
       'Sau lần đầu thanh toán hoặc nạp tiền bằng thẻ ngân hàng, thẻ sẽ được lưu tại đây.',
-    topUp: 'Nạp tiền bằng thẻ',
+    topUp: 'Nạp bằng thẻ ngân hàng',
     savedOn: 'Lưu ngày {{date}}',
     cardLabel: 'thẻ {{bankName}} có số cuối {{lastDigits}}',
     swipeHint: 'Vuốt thẻ sang trái để xóa.',
@@ -30,14 +30,9 @@ export const bankCard: typeof english = {
     balance: 'Số dư {{amount}}',
     submit: 'Nạp {{amount}}',
     summary: '{{amount}} vào ví của bạn',
-    footnote: 'Tiếp theo, xác nhận tại cổng thanh toán thẻ',
   },
   checkout: {
-    title: 'Hoàn tất trên trang thanh toán',
-    message:
-      'Nhập mã OTP của ngân hàng trước {{time}}. Nếu đã nhập, bạn vui lòng chờ.',
-    processingTitle: 'Đang chờ ngân hàng',
-    processingMessage: 'Ngân hàng chưa trả kết quả. Bạn đừng thanh toán lại.',
+    processing: 'Ngân hàng chưa trả kết quả. Bạn đừng thanh toán lại.',
     open: 'Mở trang thanh toán',
     openFailed: 'Không mở được trang thanh toán. Vui lòng thử lại.',
     cancel: 'Hủy thanh toán',

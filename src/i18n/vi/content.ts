@@ -24,9 +24,8 @@ export const content: typeof english = {
   feedback: {
     title: 'Góp ý',
     heading: 'Medivi cần làm tốt hơn điều gì?',
-    hint: 'Hãy cho chúng tôi biết vướng mắc hoặc ý tưởng của bạn. Khi cần thêm thông tin, chúng tôi sẽ liên hệ qua số điện thoại của bạn.',
+    hint: 'Chúng tôi đọc mọi góp ý và sẽ gọi cho bạn khi cần thêm thông tin.',
     transactionHeading: 'Bạn gặp vấn đề gì?',
-    transaction: 'Giao dịch liên quan',
     label: 'Nội dung',
     placeholder: 'Nhập nội dung góp ý',
     safety: 'Không ghi mã PIN, mã SMS hoặc số thẻ đầy đủ.',
