@@ -1,17 +1,18 @@
 """Client for the partner bank's payout API. docs/transfers.md defines the HTTP contract."""
 
 import re
-import unicodedata
 from dataclasses import dataclass, field
 from datetime import datetime
 from enum import StrEnum
 from http import HTTPStatus
-from typing import Literal
+from typing import Any, Literal
 
 import requests
 import structlog
 from pydantic import BaseModel, ConfigDict, Field, ValidationError
 from pydantic.alias_generators import to_camel
+
+from medivi.text import convert_to_ascii
 
 logger = structlog.get_logger()
 
@@ -89,7 +90,7 @@ class BankClient:
 
     def send_payout(self, order: PayoutOrder) -> PayoutResult:
         """Submit `order` once. Any response but an explicit outcome is UNKNOWN."""
-        payload: dict[str, object] = {
+        payload = {
             "reference": order.reference,
             "beneficiary": _serialize_beneficiary(order.beneficiary),
             "beneficiaryReference": order.beneficiary_reference,
@@ -115,7 +116,7 @@ class BankClient:
         return _parse_payout_result(reference, status_code, body)
 
     def _send_request(
-        self, method: str, path: str, payload: dict[str, object] | None = None
+        self, method: str, path: str, payload: dict[str, Any] | None = None
     ) -> tuple[int, _ResponseBody]:
         try:
             response = requests.request(
@@ -136,12 +137,10 @@ class BankClient:
 
 def normalize_note(note: str) -> str:
     """Reduce `note` to the ASCII letters, digits and spaces that banks accept."""
-    decomposed = unicodedata.normalize("NFKD", note.replace("đ", "d").replace("Đ", "D"))
-    unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
-    return " ".join(re.findall("[A-Za-z0-9]+", unaccented))
+    return " ".join(re.findall("[A-Za-z0-9]+", convert_to_ascii(note)))
 
 
-def _serialize_beneficiary(beneficiary: Beneficiary) -> dict[str, object]:
+def _serialize_beneficiary(beneficiary: Beneficiary) -> dict[str, str]:
     if isinstance(beneficiary, BankCard):
         return {"cardNo": beneficiary.card_no}
     return {"bankBin": beneficiary.bank_bin, "accountNo": beneficiary.account_no}
