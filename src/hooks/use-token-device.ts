@@ -2,8 +2,15 @@ import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage, isApiError } from '@src/api/errors'
 import { getCurrentTokenDevice } from '@src/api/token-devices'
+import type { Schemas } from '@src/api/types'
 import { useQuery } from '@src/hooks/use-query'
 import { useServerCountdown } from '@src/hooks/use-server-countdown'
+
+const EMPTY_STATUS: Schemas['TokenStatus'] = {
+  deviceId: null,
+  lockedUntil: null,
+  restrictedUntil: null,
+}
 
 /** The server's view of the user's token: its device, lock and restriction. */
 export function useTokenDevice() {
@@ -11,10 +18,14 @@ export function useTokenDevice() {
   const query = useQuery('/token-devices/current', getCurrentTokenDevice)
   const lockSeconds = useServerCountdown(query.data?.lockedUntil)
 
+  function updateStatus(changes: Partial<Schemas['TokenStatus']>) {
+    return query.setData({ ...EMPTY_STATUS, ...query.data, ...changes })
+  }
+
   /** Returns the text to show under the PIN dots, and records a lock that `error` reports. */
   function handlePinError(error: unknown): string | undefined {
     if (isApiError(error, 'token_locked')) {
-      query.setData({ ...query.data, lockedUntil: error.details.lockedUntil })
+      void updateStatus({ lockedUntil: error.details.lockedUntil })
       return undefined
     }
     return isApiError(error, 'invalid_pin')
@@ -22,5 +33,5 @@ export function useTokenDevice() {
       : getErrorMessage(error)
   }
 
-  return { ...query, lockSeconds, handlePinError }
+  return { ...query, lockSeconds, updateStatus, handlePinError }
 }

@@ -1,9 +1,9 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useAdapters } from '@src/adapters/context'
 import { getErrorMessage, isApiError } from '@src/api/errors'
-import { enrolTokenDevice } from '@src/api/token-devices'
+import { enrolTokenDevice, getCurrentTokenDevice } from '@src/api/token-devices'
 import { useTokenDevice } from '@src/hooks/use-token-device'
 import { useTokenStorage } from '@src/hooks/use-token-storage'
 
@@ -37,6 +37,8 @@ export function useTokenEnrolment(mode: EnrolmentMode) {
   const [isBusy, setIsBusy] = useState(false)
   const [enrolledPin, setEnrolledPin] = useState<string>()
 
+  const unansweredPinsByDeviceId = useRef(new Map<string, string>())
+
   const steps: readonly EnrolmentStep[] = ENROLMENT_STEPS[mode]
   const step = steps.find(name => !answers[name]) ?? steps[0]
 
@@ -53,19 +55,32 @@ export function useTokenEnrolment(mode: EnrolmentMode) {
     setErrorMessage(message)
   }
 
+  /** If an attempt took effect but its response was lost, its PIN is now the current one. */
+  async function getProof({ currentPin, otpCode }: Answers) {
+    const unansweredPins = unansweredPinsByDeviceId.current
+    const status =
+      unansweredPins.size > 0 ? await getCurrentTokenDevice() : undefined
+    const appliedPin = unansweredPins.get(status?.deviceId ?? '')
+    return appliedPin ? { currentPin: appliedPin } : { currentPin, otpCode }
+  }
+
   async function enrolDevice(complete: Answers, pin: string) {
-    // With a new ID, a lost response shows as another device, which the PIN moves back here.
+    const proof = await getProof(complete)
+    // A new ID per attempt tells whether the server applied it.
     const deviceId = createUuid()
-    const { currentPin, otpCode } = complete
+
     const { secret } = await enrolTokenDevice({
       deviceId,
       pin,
-      currentPin,
-      otpCode,
+      ...proof,
+    }).catch((error: unknown) => {
+      if (!isApiError(error))
+        unansweredPinsByDeviceId.current.set(deviceId, pin)
+      throw error
     })
     await storage.saveCredential({ deviceId, secret })
     await storage.removePin()
-    await device.setData({ ...device.data, deviceId })
+    await device.updateStatus({ deviceId })
     haptics.notify('success')
     setEnrolledPin(pin)
   }
