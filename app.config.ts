@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config'
-import { withEntitlementsPlist } from 'expo/config-plugins'
 
 import { version } from './package.json'
 
@@ -41,7 +40,7 @@ const PERMISSION_TEXTS = {
 }
 
 function readVariant(): keyof typeof VARIANTS {
-  const variant = process.env.APP_VARIANT ?? 'production'
+  const variant = process.env.APP_VARIANT ?? 'development'
   if (variant in VARIANTS) return variant as keyof typeof VARIANTS
   throw new Error(
     `APP_VARIANT is "${variant}"; expected one of ${Object.keys(VARIANTS).join(', ')}`,
@@ -55,14 +54,6 @@ function readHttpsUrl(name: string, url: string | undefined): string {
   )
 }
 
-/** expo-notifications always asks for the push entitlement, which local alerts do not need. */
-function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
-  return withEntitlementsPlist(config, modConfig => {
-    delete modConfig.modResults['aps-environment']
-    return modConfig
-  })
-}
-
 export default function createConfig(): ExpoConfig {
   const variant = readVariant()
   const isDevelopment = variant === 'development'
@@ -73,7 +64,7 @@ export default function createConfig(): ExpoConfig {
     MEDIVI_BUILD_NUMBER = '1',
   } = process.env
 
-  return withoutPushEntitlement({
+  return {
     name,
     slug: 'medivi',
     scheme: 'medivi',
@@ -94,6 +85,8 @@ export default function createConfig(): ExpoConfig {
       infoPlist: {
         ...PERMISSION_TEXTS.en,
         CFBundleAllowMixedLocalizations: true,
+        // jail-monkey detects a jailbreak's package manager by these URL schemes.
+        LSApplicationQueriesSchemes: ['cydia', 'sileo', 'undecimus', 'zbra'],
       },
     },
     android: {
@@ -105,15 +98,19 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: `${ICON_DIRECTORY}/adaptive-icon.png`,
         backgroundColor: PRIMARY_COLOR,
       },
+      // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
         'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     plugins: [
+      // Listed first, so that it runs after expo-notifications.
+      './config-plugins/without-push-entitlement',
+      './config-plugins/without-device-transfer',
       ['expo-router', { sitemap: false }],
       [
         'expo-camera',
@@ -156,5 +153,5 @@ export default function createConfig(): ExpoConfig {
           apiUrl: readHttpsUrl('MEDIVI_API_URL', MEDIVI_API_URL),
           downloadUrl: readHttpsUrl('MEDIVI_DOWNLOAD_URL', MEDIVI_DOWNLOAD_URL),
         },
-  })
+  }
 }

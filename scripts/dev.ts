@@ -64,7 +64,6 @@ function buildPhoneCommands(): ConcurrentlyCommandInput[] {
       name: 'metro',
       command: `expo start dev/phone --dev-client --scheme medivi --port ${metroPort}`,
       env: {
-        APP_VARIANT: 'development',
         EXPO_OFFLINE: '1',
         MEDIVI_API_URL: `http://${host}:${DEFAULT_API_PORT + portOffset}`,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,

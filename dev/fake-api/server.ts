@@ -1,5 +1,7 @@
 import { setupServer } from 'msw/native'
 
+import { bankCardHandlers } from './bank-cards'
+import { contentHandlers } from './content'
 import { coreHandlers } from './core'
 import { createNearbyHandlers } from './nearby'
 import { createNotificationHandlers } from './notifications'
@@ -7,6 +9,8 @@ import { tokenHandlers } from './token'
 
 /** Answers with the default handlers. A test scripts other replies with `fakeApi.use(...)`. */
 export const fakeApi = setupServer(
+  ...bankCardHandlers,
+  ...contentHandlers,
   ...coreHandlers,
   ...createNearbyHandlers(),
   ...createNotificationHandlers(),

@@ -14,13 +14,13 @@ import { i18n } from '@src/i18n'
 
 export type BiometryType = 'face' | 'fingerprint'
 
-/** Keychain items that only the faces or fingerprints enrolled at the time of writing can read. */
+/** Keychain items behind a face or fingerprint prompt. On iOS a new enrolment erases them. */
 export interface Biometry {
   /** Null when the phone has no sensor or nothing is enrolled. */
   getType: () => Promise<BiometryType | null>
   /** Returns false when the user did not pass the prompt, which only Android shows for a write. */
   setSecret: (key: string, value: string, prompt: string) => Promise<boolean>
-  /** Returns null when the user did not pass the prompt, or a new enrolment erased the item. */
+  /** Returns null when the user did not pass the prompt, or the item is gone. */
   getSecret: (key: string, prompt: string) => Promise<string | null>
   removeSecret: (key: string) => Promise<void>
 }

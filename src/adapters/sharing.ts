@@ -16,7 +16,7 @@ export const nativeSharing: Sharing = {
   },
   async shareView(ref, fileName) {
     const uri = await captureRef(ref, { format: 'png', fileName })
-    // view-shot returns a bare path on iOS, and expo-sharing accepts only file URLs.
+    // view-shot returns a file URL on Android and a bare path on iOS.
     const fileUrl = uri.startsWith('file://') ? uri : `file://${uri}`
     await shareAsync(fileUrl, { mimeType: 'image/png', UTI: 'public.png' })
   },
