@@ -23,5 +23,7 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     transaction_id: Mapped[UUID | None]
+    # Set when the user is notified as a staff member of this pharmacy.
+    pharmacy_id: Mapped[UUID | None]
     read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]

@@ -22,6 +22,7 @@ class NewNotification(NamedTuple):
     title: str
     body: str
     transaction_id: UUID | None = None
+    pharmacy_id: UUID | None = None
 
 
 @dataclass(frozen=True)
@@ -37,9 +38,17 @@ def add_notifications(context: Context, notifications: Sequence[NewNotification]
 
 
 def notify_users(
-    context: Context, user_ids: Sequence[UUID], template: NotificationTemplate, /, **values: object
+    context: Context,
+    user_ids: Sequence[UUID],
+    template: NotificationTemplate,
+    /,
+    pharmacy_id: UUID | None = None,
+    **values: object,
 ) -> None:
-    """Render `template` with `values` in each user's stored language."""
+    """Render `template` with `values` in each user's stored language.
+
+    Pass `pharmacy_id` when the users are that pharmacy's staff, so that a tap opens it.
+    """
     users = context.session.execute(select(User.id, User.language).where(User.id.in_(user_ids)))
     add_notifications(
         context,
@@ -49,6 +58,7 @@ def notify_users(
                 template.category,
                 template.title.render(language, **values),
                 template.body.render(language, **values),
+                pharmacy_id=pharmacy_id,
             )
             for user_id, language in users
         ],
