@@ -1,0 +1,172 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { http, replyWithError } from '@dev/fake-api/http'
+import { buildPayablePharmacy, buildQrHandler } from '@dev/fake-api/pay'
+import { fakeApi } from '@dev/fake-api/server'
+import type { ErrorBody } from '@src/api/errors'
+import { createFakeAdapters, scanCode } from '@test/fakes/adapters'
+import { renderApp } from '@test/support/render'
+import { pressButton } from '@test/token/token-helpers'
+
+import { PAY_BUTTON, QR_PAYLOAD, scanFromHome } from './pay-helpers'
+
+const UNSUPPORTED: ErrorBody = {
+  code: 'unsupported_qr_payload',
+  message: 'Unsupported code',
+}
+
+function scriptRefusal(body: ErrorBody) {
+  const payloads: string[] = []
+  fakeApi.use(
+    http.post('/qr/resolve', async ({ request }) => {
+      payloads.push((await request.json()).payload)
+      return replyWithError(422, body)
+    }),
+  )
+  return payloads
+}
+
+function renderWithCameraDenied() {
+  const adapters = createFakeAdapters()
+  adapters.scanner.usePermission.mockReturnValue({ status: 'denied' })
+  return renderApp('/pay', { adapters })
+}
+
+test('a code with an amount opens the review, where the amount is fixed', async () => {
+  await scanFromHome()
+
+  expect(
+    await screen.findByText('The pharmacy set this amount'),
+  ).toBeOnTheScreen()
+})
+
+test('a code without an amount opens the amount step', async () => {
+  await scanFromHome({ resolution: { amount: null } })
+
+  expect(await screen.findByText('Enter the amount')).toBeOnTheScreen()
+})
+
+test('an account shared by branches asks which one to pay', async () => {
+  const secondBranch = buildPayablePharmacy({
+    id: 'second',
+    code: '10000016',
+    name: 'Hồng Phúc 2',
+  })
+  await scanFromHome({
+    resolution: { pharmacies: [buildPayablePharmacy(), secondBranch] },
+  })
+
+  await pressButton(/Hồng Phúc 2/)
+
+  await screen.findByRole('button', { name: PAY_BUTTON })
+  expect(screen.getByText('Hồng Phúc 2')).toBeOnTheScreen()
+})
+
+test('a VietQR code that is not a pharmacy continues in the transfer flow', async () => {
+  const { getPathname } = await scanFromHome({
+    resolution: {
+      kind: 'bankAccount',
+      pharmacies: [],
+      bankBin: '970416',
+      accountNo: '254542782',
+    },
+  })
+
+  await waitFor(() => expect(getPathname()).toMatch(/^\/transfer/))
+})
+
+test('an unsupported code that stays in view is sent to the server once', async () => {
+  const payloads = scriptRefusal(UNSUPPORTED)
+  await renderApp('/pay')
+
+  await scanCode('https://example.com')
+  await scanCode('https://example.com')
+  await screen.findByText('Unsupported code')
+  await scanCode('https://example.com')
+
+  expect(payloads).toEqual(['https://example.com'])
+})
+
+test('the scanner accepts another code after a refusal', async () => {
+  scriptRefusal({
+    code: 'amount_below_minimum',
+    message: 'The amount in this code is too small.',
+  })
+  await renderApp('/pay')
+  await scanCode('first')
+  await screen.findByText('The amount in this code is too small.')
+
+  fakeApi.use(buildQrHandler())
+  await scanCode(QR_PAYLOAD)
+
+  expect(
+    await screen.findByRole('button', { name: PAY_BUTTON }),
+  ).toBeOnTheScreen()
+})
+
+test('the torch button switches the torch on', async () => {
+  await renderApp('/pay')
+
+  await pressButton('Turn on the light')
+
+  expect(screen.getByTestId('camera-preview').props.isTorchOn).toBe(true)
+})
+
+test('a denied camera offers the settings', async () => {
+  const { adapters } = await renderWithCameraDenied()
+
+  await pressButton('Open settings')
+
+  expect(adapters.openSettings).toHaveBeenCalled()
+})
+
+test.each(['10000008', ' 1000 0008 ', '1000-0008'])(
+  'the typed code "%s" is sent as its digits',
+  async text => {
+    const payloads = scriptRefusal(UNSUPPORTED)
+    await renderWithCameraDenied()
+
+    fireEvent.changeText(await screen.findByLabelText('Pharmacy code'), text)
+    await pressButton('Continue')
+
+    await waitFor(() => expect(payloads).toEqual(['10000008']))
+  },
+)
+
+test('a typed code of the wrong length is refused and kept', async () => {
+  await renderApp('/pay')
+  await pressButton('Enter pharmacy code')
+
+  fireEvent.changeText(await screen.findByLabelText('Pharmacy code'), '1000')
+  await pressButton('Continue')
+
+  expect(screen.getByText('A pharmacy code has 8 digits')).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('1000')).toBeOnTheScreen()
+})
+
+test('"Pay again" skips the scanner and prefills an editable amount', async () => {
+  fakeApi.use(buildQrHandler({ amount: null }))
+
+  await renderApp('/pay?pharmacyCode=10000008&amount=72500')
+
+  expect(
+    await screen.findByText('Seventy-two thousand five hundred dong'),
+  ).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Review' })).toBeEnabled()
+})
+
+test('a rooted phone gets no scanner', async () => {
+  const adapters = createFakeAdapters()
+  adapters.deviceIntegrity.isRooted.mockReturnValue(true)
+
+  await renderApp('/pay', { adapters })
+
+  expect(
+    await screen.findByText("You can't pay right now", {
+      includeHiddenElements: true,
+    }),
+  ).toBeTruthy()
+  expect(
+    screen.queryByTestId('camera-preview', { includeHiddenElements: true }),
+  ).toBeNull()
+})
