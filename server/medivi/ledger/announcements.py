@@ -1,6 +1,7 @@
 """Tells everyone involved about a transaction's new status."""
 
 from collections.abc import Iterable
+from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, any_, bindparam, select
 
@@ -36,6 +37,16 @@ def _get_category(transaction: Transaction, account_id: int) -> NotificationCate
     return NotificationCategory.WALLET
 
 
+def _get_staff_pharmacy_id(transaction: Transaction, account_id: int) -> UUID | None:
+    """Return the pharmacy's ID if `account_id` is the pharmacy's account, not the payer's."""
+    is_payout = transaction.source is SourceType.PHARMACY
+    is_payee = (
+        transaction.dest_type is DestinationType.PHARMACY
+        and account_id == transaction.dest_account_id
+    )
+    return transaction.pharmacy_id if is_payout or is_payee else None
+
+
 def announce_status(context: Context, transaction: Transaction, account_ids: Iterable[int]) -> None:
     """Notify each member of `account_ids` once, even a member of both sides."""
     members = context.session.execute(_SELECT_MEMBERS, {"account_ids": list(account_ids)})
@@ -48,7 +59,10 @@ def announce_status(context: Context, transaction: Transaction, account_ids: Ite
         direction = get_direction(transaction, member.account_id)
         title, body = get_announcement_text(transaction, direction, member.language)
         category = _get_category(transaction, member.account_id)
-        notifications.append(NewNotification(member.user_id, category, title, body, transaction.id))
+        pharmacy_id = _get_staff_pharmacy_id(transaction, member.account_id)
+        notifications.append(
+            NewNotification(member.user_id, category, title, body, transaction.id, pharmacy_id)
+        )
     add_notifications(context, notifications)
     if transaction.pharmacy_id is not None:
         context.publish_after_commit(PHARMACY_EVENT_CHANNEL, str(transaction.pharmacy_id))
