@@ -1,5 +1,9 @@
-from pydantic import BaseModel
+from datetime import timedelta
+
+from pydantic import BaseModel, PositiveInt
 
 
 class UploadSettings(BaseModel):
-    pass
+    hourly_quota_per_user: PositiveInt = 40
+    link_lifetime: timedelta = timedelta(hours=24)
+    unattached_lifetime: timedelta = timedelta(hours=24)
