@@ -1,3 +1,4 @@
 from medivi.feature import Feature
+from medivi.pharmacy_payments.routes import router
 
-FEATURE = Feature()
+FEATURE = Feature(routers=[router])
