@@ -60,11 +60,13 @@ export function ListRow({
   ...textProps
 }: ListRowProps) {
   const className = '-mx-4 min-h-[52px] flex-row items-center gap-3 px-4 py-2'
+  // The subtitle often says why the row is disabled, so it keeps its contrast.
+  const tone = isDisabled ? 'secondary' : textProps.tone
   const content = (
     <>
-      {icon && <Icon icon={icon} size={22} tone={textProps.tone} />}
+      {icon && <Icon icon={icon} size={22} tone={tone} />}
       {leading}
-      <RowText {...textProps} />
+      <RowText {...textProps} tone={tone} />
       {value ? (
         <Text
           variant="small"
@@ -75,7 +77,9 @@ export function ListRow({
         </Text>
       ) : null}
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} size={18} tone="disabled" />}
+      {hasChevron && !isDisabled && (
+        <Icon icon={ChevronRight} size={18} tone="disabled" />
+      )}
     </>
   )
   if (!onPress) return <View className={className}>{content}</View>

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx'
 import type { LucideIcon } from 'lucide-react-native'
 import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
@@ -39,10 +38,7 @@ export function OptionList<Value extends string>({
             aria-checked={isChecked}
             disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
-            className={clsx(
-              '-mx-4 min-h-[52px] flex-row items-center gap-3 px-4 py-2 active:bg-gray-50',
-              option.isDisabled && 'opacity-60',
-            )}
+            className="-mx-4 min-h-[52px] flex-row items-center gap-3 px-4 py-2 active:bg-black/5"
           >
             {option.icon && (
               <IconCircle
@@ -50,12 +46,18 @@ export function OptionList<Value extends string>({
                 fill={option.isDisabled ? 'neutral' : 'primary'}
               />
             )}
-            <RowText title={option.label} subtitle={option.description} />
-            <Icon
-              icon={isChecked ? CircleCheck : Circle}
-              size={22}
-              tone={isChecked ? 'primary' : 'disabled'}
+            <RowText
+              title={option.label}
+              subtitle={option.description}
+              tone={option.isDisabled ? 'secondary' : 'default'}
             />
+            {!option.isDisabled && (
+              <Icon
+                icon={isChecked ? CircleCheck : Circle}
+                size={22}
+                tone={isChecked ? 'primary' : 'disabled'}
+              />
+            )}
           </Pressable>
         )
       })}

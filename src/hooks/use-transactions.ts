@@ -33,6 +33,7 @@ export function useStatementTotals(filter: StatementFilter) {
   )
 }
 
-export function useTransaction(id: string) {
-  return useQuery(['/transactions', id], () => getTransaction(id))
+/** Fetches nothing without an `id`. */
+export function useTransaction(id = '') {
+  return useQuery(id ? ['/transactions', id] : null, () => getTransaction(id))
 }

@@ -1,6 +1,7 @@
 import { type Href, router, useLocalSearchParams } from 'expo-router'
 
 import type { Transaction } from '@src/api/transactions'
+import { PendingCheckout } from '@src/components/bank-cards/pending-checkout'
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
 import { useShareReceipt } from '@src/hooks/use-share-receipt'
 import { useTransaction } from '@src/hooks/use-transactions'
@@ -12,8 +13,6 @@ function getFollowUpHref(
   { id, destRef, amount }: Transaction,
 ): Href {
   switch (followUp) {
-    case 'continuePayment':
-      return `/bank-card/payments/${id}`
     case 'payAgain':
       return { pathname: '/pay', params: { pharmacyCode: destRef, amount } }
     case 'sendAgain':
@@ -26,6 +25,9 @@ export default function TransactionDetailRoute() {
   return (
     <TransactionDetailScreen
       transaction={useTransaction(id)}
+      renderPendingActions={transaction => (
+        <PendingCheckout transaction={transaction} />
+      )}
       blockedReason={useMoneyBlockedReason()}
       onFollowUp={(followUp, transaction) =>
         router.navigate(getFollowUpHref(followUp, transaction))

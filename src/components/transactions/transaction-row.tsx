@@ -1,4 +1,5 @@
 import { clsx } from 'clsx'
+import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import type { Transaction } from '@src/api/transactions'
@@ -22,10 +23,16 @@ export function TransactionRow({
   hasDate = false,
   onPress,
 }: TransactionRowProps) {
+  const { t } = useTranslation('transactions')
   const { formatMoney, formatTime, formatRelativeDateTime } = useFormatters()
   const { getTitle, getTypeLabel } = useTransactionLabels()
   const { sign, tone, isVoid } = getAmountStyle(transaction)
-  const { amount, status, createdAt } = transaction
+  const { type, source, amount, status, createdAt } = transaction
+  const isCardPayment =
+    type === 'pay' && (source === 'card' || source === 'bankCard')
+  const description = isCardPayment
+    ? t(`paidBy.${source}`)
+    : getTypeLabel(transaction)
   const time = hasDate
     ? formatRelativeDateTime(createdAt)
     : formatTime(createdAt)
@@ -51,7 +58,7 @@ export function TransactionRow({
         </View>
         <View className="flex-row items-start gap-2">
           <Text variant="small" tone="secondary" className="flex-1">
-            {`${getTypeLabel(transaction)} · ${time}`}
+            {`${description} · ${time}`}
           </Text>
           {status !== 'success' && <StatusBadge status={status} />}
         </View>

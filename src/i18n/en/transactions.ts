@@ -8,6 +8,10 @@ export const transactions = {
     cardToWallet: 'Card to wallet',
     payout: 'Payout',
   },
+  paidBy: {
+    card: 'Paid by health card',
+    bankCard: 'Paid by bank card',
+  },
   received: 'Received',
   accounts: {
     wallet: 'Wallet',
@@ -27,6 +31,7 @@ export const transactions = {
     typeLabel: 'Type: {{type}}',
     moneyIn: 'Money in',
     moneyOut: 'Money out',
+    totalsNote: 'Totals count only money that entered or left the wallet.',
     noMatchTitle: 'No matching transactions',
     noMatchHint: 'Try a longer period or another type.',
     clearFilters: 'Clear filters',
@@ -45,7 +50,6 @@ export const transactions = {
     shareReceipt: 'Share receipt',
     payAgain: 'Pay again',
     sendAgain: 'Send again',
-    continuePayment: 'Continue payment',
     reportProblem: 'Report a problem',
   },
   pending: {

@@ -10,6 +10,10 @@ export const transactions: typeof english = {
     cardToWallet: 'Thẻ về ví',
     payout: 'Quyết toán',
   },
+  paidBy: {
+    card: 'Trả bằng thẻ y tế',
+    bankCard: 'Trả bằng thẻ ngân hàng',
+  },
   received: 'Nhận tiền',
   accounts: {
     wallet: 'Ví',
@@ -29,6 +33,7 @@ export const transactions: typeof english = {
     typeLabel: 'Loại: {{type}}',
     moneyIn: 'Tiền vào',
     moneyOut: 'Tiền ra',
+    totalsNote: 'Tổng chỉ tính tiền vào và ra khỏi ví.',
     noMatchTitle: 'Không có giao dịch phù hợp',
     noMatchHint: 'Hãy chọn thời gian dài hơn hoặc loại giao dịch khác.',
     clearFilters: 'Bỏ bộ lọc',
@@ -47,7 +52,6 @@ export const transactions: typeof english = {
     shareReceipt: 'Chia sẻ biên lai',
     payAgain: 'Thanh toán lại',
     sendAgain: 'Chuyển lại',
-    continuePayment: 'Tiếp tục thanh toán',
     reportProblem: 'Báo sự cố',
   },
   pending: {

@@ -31,6 +31,10 @@ const WALLET_TRANSACTION_TYPES = [
   'cardToWallet',
 ] as const
 
+function isOutsideWallet({ source, direction }: Transaction): boolean {
+  return direction === 'out' && source !== 'wallet'
+}
+
 interface StatementScreenProps {
   transactions: PagedQueryState<Transaction>
   totals: QueryState<TransactionTotals>
@@ -77,7 +81,14 @@ export function StatementScreen({
         // A new filter starts at the top of its list.
         key={JSON.stringify(filter)}
         query={transactions}
-        header={transactions.data?.length !== 0 && <Totals totals={totals} />}
+        header={
+          transactions.data?.length !== 0 && (
+            <Totals
+              totals={totals}
+              hasNote={transactions.data?.some(isOutsideWallet)}
+            />
+          )
+        }
         emptyState={
           filter.range || filter.type ? noMatches : <NoTransactions />
         }
@@ -129,9 +140,16 @@ function TypeFilter({ value, onChange }: TypeFilterProps) {
   )
 }
 
+interface TotalsProps {
+  totals: QueryState<TransactionTotals>
+  /** Explains why the rows do not add up to the totals. */
+  hasNote?: boolean
+}
+
 function Totals({
   totals: { data, isOffline, errorMessage },
-}: Pick<StatementScreenProps, 'totals'>) {
+  hasNote,
+}: TotalsProps) {
   const { t } = useTranslation('transactions')
   const { formatSignedMoney } = useFormatters()
   if (!data && (isOffline || errorMessage !== undefined)) return null
@@ -160,6 +178,11 @@ function Totals({
           )}
         </View>
       ))}
+      {hasNote && (
+        <Text variant="caption" tone="secondary" className="w-full pb-1.5">
+          {t('statement.totalsNote')}
+        </Text>
+      )}
     </Card>
   )
 }

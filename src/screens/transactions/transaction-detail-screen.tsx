@@ -1,5 +1,6 @@
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Share from 'lucide-react-native/icons/share'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -23,6 +24,8 @@ import { findFollowUp, type FollowUp } from '@src/lib/follow-up'
 
 interface TransactionDetailScreenProps {
   transaction: QueryState<Transaction>
+  /** What the user can do to finish a pending transaction. */
+  renderPendingActions: (transaction: Transaction) => ReactNode
   /** Why this phone cannot move money now. */
   blockedReason: string | undefined
   onFollowUp: (followUp: FollowUp, transaction: Transaction) => void
@@ -32,7 +35,7 @@ interface TransactionDetailScreenProps {
 }
 
 export function TransactionDetailScreen(props: TransactionDetailScreenProps) {
-  const { transaction, onReportProblem, onBack } = props
+  const { transaction, renderPendingActions, onReportProblem, onBack } = props
   const { t } = useTranslation('transactions')
   return (
     <Screen
@@ -50,6 +53,7 @@ export function TransactionDetailScreen(props: TransactionDetailScreenProps) {
           <>
             <Summary transaction={data} />
             <StatusNotice transaction={data} />
+            {renderPendingActions(data)}
             <Details transaction={data} />
             <LinkButton
               icon={MessageSquare}
