@@ -1,3 +1,4 @@
+from medivi.content.routes import router
 from medivi.feature import Feature
 
-FEATURE = Feature()
+FEATURE = Feature(routers=[router])
