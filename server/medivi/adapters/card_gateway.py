@@ -12,10 +12,12 @@ from dataclasses import dataclass, field
 from enum import StrEnum
 from http import HTTPStatus
 from typing import Any, TypeVar
+from uuid import UUID
 
 import requests
 from pydantic import AliasPath, BaseModel, Field, ValidationError
 
+GATEWAY_NAME = "NAPAS"
 CURRENCY = "VND"
 WIDGET_SCRIPT_PATH = "/api/restjs/resources/js/napas.paymentpage.min.js"
 RESULT_FIELD = "napasResult"
@@ -45,7 +47,7 @@ class OrderState(StrEnum):
 
 @dataclass(frozen=True)
 class OrderRequest:
-    order_id: str
+    order_id: UUID
     amount: int
     client_ip: str
     device_id: str
@@ -62,7 +64,7 @@ class TokenizedCard:
 
 @dataclass(frozen=True)
 class OrderResult:
-    order_id: str
+    order_id: UUID
     state: OrderState
     amount: int | None = None
     gateway_ref: str | None = None
@@ -93,13 +95,15 @@ class _Envelope(BaseModel):
 
 class _TokenResult(BaseModel):
     token: str
-    number: str = Field(validation_alias=AliasPath("card", "number"), pattern=r"^\d{6}.*\d{4}$")
+    number: str = Field(
+        validation_alias=AliasPath("card", "number"), pattern=r"^[0-9]{6}.*[0-9]{4}$"
+    )
     issuer: str = Field(validation_alias=AliasPath("card", "issuer"))
 
 
 class _Result(BaseModel):
     result: str = Field(validation_alias=AliasPath("paymentResult", "result"))
-    order_id: str = Field(validation_alias=AliasPath("paymentResult", "order", "id"))
+    order_id: UUID = Field(validation_alias=AliasPath("paymentResult", "order", "id"))
     amount: int = Field(validation_alias=AliasPath("paymentResult", "order", "amount"))
     currency: str = Field(validation_alias=AliasPath("paymentResult", "order", "currency"))
     transaction_id: str | None = Field(
@@ -116,7 +120,7 @@ class CardGateway:
     client_secret: str = field(repr=False)
     username: str
     password: str = field(repr=False)
-    timeout_seconds: float = 10
+    timeout_seconds: float
 
     @property
     def widget_script_url(self) -> str:
@@ -133,7 +137,7 @@ class CardGateway:
         }
         body: dict[str, Any] = {
             "apiOperation": "DATA_KEY",
-            "order": {"id": order.order_id, "amount": str(order.amount), "currency": CURRENCY},
+            "order": {"id": order.order_id.hex, "amount": str(order.amount), "currency": CURRENCY},
             "inputParameters": parameters,
         }
         if order.card_token:
@@ -145,13 +149,13 @@ class CardGateway:
         return {
             **parameters,
             "merchantId": self.merchant_id,
-            "orderId": order.order_id,
+            "orderId": order.order_id.hex,
             "dataKey": keys.data_key,
             "napasKey": keys.napas_key,
             "apiOperation": "PURCHASE_OTP" if order.card_token else "PURCHASE_WITH_RETURNED_TOKEN",
             "orderAmount": str(order.amount),
             "orderCurrency": CURRENCY,
-            "orderReference": f"Medivi {order.order_id}",
+            "orderReference": f"Medivi {order.order_id.hex}",
             "channel": "6014",
             "sourceOfFundsType": "CARD",
         }
@@ -168,9 +172,9 @@ class CardGateway:
         except ValueError:
             raise InvalidGatewayMessageError(f"{RESULT_FIELD} is malformed") from None
 
-    def query_order(self, order_id: str) -> OrderResult:
+    def query_order(self, order_id: UUID) -> OrderResult:
         """Return the order's state. An order that the gateway reports absent is unpaid."""
-        response = self._call_merchant_api("GET", f"/order/{order_id}/domestic")
+        response = self._call_merchant_api("GET", f"/order/{order_id.hex}/domestic")
         # A bare 404 could come from a proxy or a wrong path, which says nothing about the order.
         if response.status_code == HTTPStatus.NOT_FOUND and "ORDER_NOT_FOUND" in response.text:
             return OrderResult(order_id, OrderState.UNPAID)

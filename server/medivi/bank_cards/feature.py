@@ -1,3 +1,16 @@
-from medivi.feature import Feature
+from datetime import timedelta
 
-FEATURE = Feature()
+from medivi.bank_cards.card_book import delete_gateway_tokens
+from medivi.bank_cards.queries import query_due_orders
+from medivi.bank_cards.routes import router
+from medivi.bank_cards.web_routes import checkout_blueprint, gateway_blueprint
+from medivi.feature import Feature, Job
+
+FEATURE = Feature(
+    routers=[router],
+    blueprints=[checkout_blueprint, gateway_blueprint],
+    jobs=[
+        Job(query_due_orders, timedelta(seconds=10)),
+        Job(delete_gateway_tokens, timedelta(seconds=10)),
+    ],
+)
