@@ -44,8 +44,8 @@ class RequestTooLargeError(ApiError):
     code = "request_too_large"
     status = 413
     message = LocalizedText(
-        en="This is too large to send. The limit is {limit_kb} KB.",
-        vi="Dữ liệu quá lớn. Giới hạn là {limit_kb} KB.",
+        en="This is too large to send. The limit is {limit_text}.",
+        vi="Dữ liệu quá lớn. Giới hạn là {limit_text}.",
     )
 
 

@@ -1,6 +1,7 @@
 """The development entry: the API, the worker, the WebSocket server and every fake."""
 
 import socket
+from threading import Thread
 
 import click
 from flask import Flask
@@ -9,6 +10,7 @@ from flask_cors import CORS
 from medivi.adapters.registry import create_adapters
 from medivi.api.runtime import get_runtime
 from medivi.app import create_app
+from medivi.live.service import run_live_server
 from medivi.logs import configure_logging
 from medivi.worker import run_worker
 from medivi_dev.customers import PIN
@@ -74,6 +76,7 @@ def run_dev_server(reset: bool, host: str) -> None:
     fakes = start_fake_services(addresses)
     app = _create_dev_app(addresses, fakes)
     seed_empty_database(app, fakes)
+    Thread(target=run_live_server, args=(app,), daemon=True).start()
     start_http_server(app, host, Service.API.get_port())
     _print_summary(addresses)
     run_worker(get_runtime(app))

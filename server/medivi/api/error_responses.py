@@ -47,7 +47,8 @@ def _handle_http_error(error: HTTPException) -> Response:
         return _handle_api_error(NotFoundError())
     if isinstance(error, RequestEntityTooLarge):
         limit = request.max_content_length or 0
-        return _handle_api_error(RequestTooLargeError(limit=limit, limit_kb=limit // 1024))
+        limit_text = f"{limit // 2**20} MB" if limit >= 2**20 else f"{limit // 2**10} KB"
+        return _handle_api_error(RequestTooLargeError(limit=limit, limit_text=limit_text))
     return _handle_api_error(InvalidRequestError(field="request"))
 
 
