@@ -57,7 +57,7 @@ def remove_staff(
         raise NotFoundError
     if member.phone == user.phone:
         raise SelfRemovalError
-    # Before the deletion, so that the removed member is told too.
+    context.session.delete(member)
     notices.notify_staff(
         context,
         pharmacy,
@@ -65,4 +65,3 @@ def remove_staff(
         actor=get_display_name(user),
         member=mask_phone(member.phone),
     )
-    context.session.delete(member)

@@ -25,6 +25,7 @@ export const complaints = {
     textTooLong: 'Use at most {{limit}} characters.',
     payment: 'Related payment (optional)',
     choosePayment: 'Choose a payment',
+    noPayments: 'No payments yet',
     removePayment: 'Remove the related payment',
     photo: 'Photo (optional)',
     photoFailed: 'Upload the photo again or remove it.',

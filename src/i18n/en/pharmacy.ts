@@ -20,7 +20,8 @@ export const pharmacy = {
     registrationPending:
       'You can take payments once it is approved. We will send you a notification.',
     registrationRejectedTitle: 'Your registration was not approved',
-    registrationRejected: 'Reason: {{reason}}\nEdit your profile to send it again.',
+    registrationRejected:
+      'Reason: {{reason}}\nEdit your profile to send it again.',
     changePendingTitle: 'Your changes are pending review',
     changePending:
       'Payments continue as usual. Payouts go to {{account}} in the meantime.',
@@ -42,15 +43,10 @@ export const pharmacy = {
     sources: { wallet: 'Wallet', card: 'Health card', bankCard: 'Bank card' },
     status: {
       success: 'Received',
-      pending: 'Not yet paid',
-      failed: 'Failed',
       reversed: 'Reversed',
     },
-    statusHints: {
-      pending: 'The bank has not confirmed this payment. Wait for “Received”.',
-      failed: 'No money arrived for this payment.',
-      reversed: 'Medivi returned this payment to the customer. It is not in your totals.',
-    },
+    reversedHint:
+      'Medivi returned this payment to the customer. It is not in your totals.',
     emptyTitle: 'No payments in this period',
     emptyHint: 'A payment appears here the moment a customer makes it.',
     export: 'Export',
@@ -70,13 +66,18 @@ export const pharmacy = {
     title: 'Payouts',
     next: 'Next payout',
     held: 'Payout on hold',
-    owed: 'Owed to you',
     schedule: 'Sent to your bank every night, just after midnight.',
     heldHint: 'Payouts resume when the pharmacy is reinstated.',
     negativeHint: 'Reversed payments will be taken from your next payout.',
-    failedHint: 'The bank refused the last payout. The money is still yours and goes out with the next one.',
+    failedHint:
+      'The bank refused the last payout. The money is still yours and goes out with the next one.',
     forDate: 'Sales to {{date}}',
-    status: { success: 'Paid', pending: 'Sending', failed: 'Failed', reversed: 'Reversed' },
+    status: {
+      success: 'Paid',
+      pending: 'Sending',
+      failed: 'Failed',
+      reversed: 'Reversed',
+    },
     emptyTitle: 'No payouts yet',
     emptyHint: 'The first one goes out on the night after your first payment.',
   },
@@ -90,6 +91,7 @@ export const pharmacy = {
   request: {
     title: 'Request payment',
     create: 'Show code',
+    creating: 'Creating the code…',
     codeLabel: 'Payment code for {{amount}}',
     waiting: 'Waiting for the customer',
     hint: 'Ask the customer to scan it with Medivi. It works once.',
@@ -99,7 +101,8 @@ export const pharmacy = {
     renew: 'Show a new code',
     processingTitle: 'The customer is paying',
     processingHint: 'Wait until their bank confirms the payment.',
-    unconfirmed: 'We cannot check this code right now. Reconnect before you hand over the order.',
+    unconfirmed:
+      'We cannot check this code right now. Reconnect before you hand over the order.',
     next: 'New request',
   },
   profile: {
@@ -130,7 +133,8 @@ export const pharmacy = {
       details: 'Customers see this name when they pay.',
       location: 'Customers nearby will find you on the map.',
       receivingAccount: 'Each day’s payments go to this account that night.',
-      documents: 'Lay each one flat, in good light, with all four corners showing.',
+      documents:
+        'Lay each one flat, in good light, with all four corners showing.',
     },
     name: 'Pharmacy name',
     namePlaceholder: 'As on your shop sign',

@@ -7,7 +7,11 @@ export const complaints: typeof english = {
     title: 'Chưa có khiếu nại',
     hint: 'Nếu giao dịch hoặc khoản quyết toán chưa đúng, hãy báo cho chúng tôi và theo dõi phản hồi tại đây.',
   },
-  status: { open: 'Đã gửi', inProgress: 'Đang xử lý', resolved: 'Đã giải quyết' },
+  status: {
+    open: 'Đã gửi',
+    inProgress: 'Đang xử lý',
+    resolved: 'Đã giải quyết',
+  },
   timeline: {
     open: 'Đã gửi tới Medivi',
     inProgress: 'Medivi đang xử lý',
@@ -27,6 +31,7 @@ export const complaints: typeof english = {
     textTooLong: 'Nhập tối đa {{limit}} ký tự.',
     payment: 'Giao dịch liên quan (không bắt buộc)',
     choosePayment: 'Chọn giao dịch',
+    noPayments: 'Chưa có giao dịch',
     removePayment: 'Bỏ giao dịch liên quan',
     photo: 'Ảnh (không bắt buộc)',
     photoFailed: 'Vui lòng tải lại ảnh hoặc xóa ảnh.',

@@ -9,7 +9,8 @@ export const pharmacy: typeof english = {
     switchLabel: '{{name}}. Đổi nhà thuốc',
     add: 'Đăng ký thêm chi nhánh',
     emptyTitle: 'Chưa có nhà thuốc',
-    emptyHint: 'Hãy đăng ký nhà thuốc, hoặc nhờ chủ nhà thuốc thêm số điện thoại của bạn.',
+    emptyHint:
+      'Hãy đăng ký nhà thuốc, hoặc nhờ chủ nhà thuốc thêm số điện thoại của bạn.',
   },
   status: {
     pending: 'Chờ duyệt',
@@ -44,15 +45,10 @@ export const pharmacy: typeof english = {
     sources: { wallet: 'Ví', card: 'Thẻ y tế', bankCard: 'Thẻ ngân hàng' },
     status: {
       success: 'Đã nhận',
-      pending: 'Chưa trả',
-      failed: 'Thất bại',
       reversed: 'Đã hoàn',
     },
-    statusHints: {
-      pending: 'Ngân hàng chưa xác nhận giao dịch này. Hãy chờ đến khi hiện “Đã nhận”.',
-      failed: 'Nhà thuốc không nhận được tiền từ giao dịch này.',
-      reversed: 'Medivi đã hoàn tiền cho khách. Giao dịch này không được tính vào tổng.',
-    },
+    reversedHint:
+      'Medivi đã hoàn tiền cho khách. Giao dịch này không được tính vào tổng.',
     emptyTitle: 'Chưa có giao dịch trong kỳ này',
     emptyHint: 'Giao dịch sẽ hiện ở đây ngay khi khách thanh toán.',
     export: 'Xuất file',
@@ -72,13 +68,18 @@ export const pharmacy: typeof english = {
     title: 'Quyết toán',
     next: 'Chờ quyết toán',
     held: 'Tiền đang tạm giữ',
-    owed: 'Chờ quyết toán',
     schedule: 'Chuyển về ngân hàng của bạn mỗi đêm, ngay sau 0 giờ.',
     heldHint: 'Medivi sẽ quyết toán khi nhà thuốc hoạt động trở lại.',
     negativeHint: 'Các giao dịch đã hoàn sẽ được trừ vào lần quyết toán tới.',
-    failedHint: 'Ngân hàng từ chối lần chuyển gần nhất. Tiền vẫn là của bạn và sẽ được chuyển vào lần tới.',
+    failedHint:
+      'Ngân hàng từ chối lần chuyển gần nhất. Tiền vẫn là của bạn và sẽ được chuyển vào lần tới.',
     forDate: 'Đến hết {{date}}',
-    status: { success: 'Đã chuyển', pending: 'Đang chuyển', failed: 'Thất bại', reversed: 'Đã hoàn' },
+    status: {
+      success: 'Đã chuyển',
+      pending: 'Đang chuyển',
+      failed: 'Thất bại',
+      reversed: 'Đã hoàn',
+    },
     emptyTitle: 'Chưa có lần quyết toán nào',
     emptyHint: 'Tiền sẽ được chuyển vào đêm sau giao dịch đầu tiên.',
   },
@@ -92,6 +93,7 @@ export const pharmacy: typeof english = {
   request: {
     title: 'Tạo mã thu tiền',
     create: 'Hiện mã',
+    creating: 'Đang tạo mã…',
     codeLabel: 'Mã thanh toán {{amount}}',
     waiting: 'Đang chờ khách thanh toán',
     hint: 'Mời khách quét bằng Medivi. Mã chỉ dùng được một lần.',
@@ -101,7 +103,8 @@ export const pharmacy: typeof english = {
     renew: 'Tạo mã mới',
     processingTitle: 'Khách đang thanh toán',
     processingHint: 'Vui lòng chờ ngân hàng của khách xác nhận.',
-    unconfirmed: 'Hiện không kiểm tra được mã này. Hãy kết nối lại trước khi giao hàng.',
+    unconfirmed:
+      'Hiện không kiểm tra được mã này. Hãy kết nối lại trước khi giao hàng.',
     next: 'Thu khoản khác',
   },
   profile: {
@@ -131,7 +134,8 @@ export const pharmacy: typeof english = {
     hints: {
       details: 'Khách sẽ thấy tên này khi thanh toán.',
       location: 'Khách ở gần sẽ tìm thấy bạn trên bản đồ.',
-      receivingAccount: 'Tiền thu trong ngày được chuyển về tài khoản này mỗi đêm.',
+      receivingAccount:
+        'Tiền thu trong ngày được chuyển về tài khoản này mỗi đêm.',
       documents: 'Đặt giấy tờ phẳng, đủ sáng và chụp rõ cả bốn góc.',
     },
     name: 'Tên nhà thuốc',

@@ -1,0 +1,32 @@
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import { useRef } from 'react'
+import type { View } from 'react-native'
+
+import { useAdapters } from '@src/adapters/context'
+import { getErrorMessage } from '@src/api/errors'
+import { showToast } from '@src/components/toast'
+import { usePharmacyProfile } from '@src/hooks/use-pharmacy-queries'
+import { QrCodeScreen } from '@src/screens/pharmacy/qr-code-screen'
+
+export default function QrCodeRoute() {
+  const router = useRouter()
+  const { sharing } = useAdapters()
+  const { pharmacyId } = useLocalSearchParams<{ pharmacyId: string }>()
+  const profile = usePharmacyProfile(pharmacyId)
+  const posterRef = useRef<View>(null)
+
+  function sharePoster() {
+    sharing
+      .shareView(posterRef, `medivi-${profile.data?.code}`)
+      .catch(error => showToast(getErrorMessage(error), 'error'))
+  }
+
+  return (
+    <QrCodeScreen
+      query={profile}
+      posterRef={posterRef}
+      onShare={sharePoster}
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,60 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import Animated, { FadeInUp } from 'react-native-reanimated'
+
+import type { PharmacyPayment } from '@src/api/pharmacy'
+import { Icon } from '@src/components/icon'
+import { Text } from '@src/components/text'
+import { useAnnouncement } from '@src/hooks/use-announcement'
+import { useFormatters } from '@src/hooks/use-formatters'
+
+import { formatPayer } from './payment-row'
+
+interface PaymentBannerProps {
+  /** The payments that have just arrived, newest first. Not empty. */
+  payments: PharmacyPayment[]
+  onPress: (payment: PharmacyPayment) => void
+}
+
+export function PaymentBanner({ payments, onPress }: PaymentBannerProps) {
+  const { t } = useTranslation('pharmacy')
+  const { formatMoney } = useFormatters()
+  const [payment, ...earlierPayments] = payments
+  const title = t('payments.banner', { amount: formatMoney(payment.amount) })
+  useAnnouncement(`${title}, ${payment.reference}`)
+
+  return (
+    <Animated.View
+      key={payment.id}
+      entering={FadeInUp.duration(200)}
+      style={{ position: 'absolute', top: 4, left: 12, right: 12, zIndex: 1 }}
+    >
+      <Pressable
+        role="button"
+        onPress={() => onPress(payment)}
+        className="min-h-[92px] flex-row items-center gap-3 rounded-panel bg-primary-600 px-4 py-3 active:bg-primary-700"
+      >
+        <Icon icon={CircleCheck} size={36} tone="inverse" />
+        <View className="flex-1">
+          <Text
+            variant="title"
+            tone="inverse"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {title}
+          </Text>
+          <Text variant="small" tone="inverse">
+            {`${formatPayer(payment)} · ${payment.reference}`}
+          </Text>
+          {earlierPayments.length > 0 && (
+            <Text variant="small" weight="semibold" tone="inverse">
+              {t('payments.bannerMore', { count: earlierPayments.length })}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+    </Animated.View>
+  )
+}
