@@ -55,7 +55,9 @@ class Handshake:
         return SecureChannel(enc_key, mac_key, transaction_identifier)
 
 
-def _decrypt_frame(key: bytes, response: bytes, expected_status: bytes, expected_size: int) -> bytes:
+def _decrypt_frame(
+    key: bytes, response: bytes, expected_status: bytes, expected_size: int
+) -> bytes:
     ciphertext = parse_frame(response, expected_status)
     if len(ciphertext) != expected_size:
         raise InvalidFrameError(f"data has {len(ciphertext)} bytes, expected {expected_size}")
