@@ -44,5 +44,7 @@ def test_statement_has_a_summary_then_records_then_empty_pages():
 
     pages = encode_statement(CardStatement(version=42, balance=640_000, records=[record]))
 
-    assert [decode_text(page) for page in pages] == ["42;640000", "PY;1799539200;-186000"] + [""] * 4
+    assert [decode_text(page) for page in pages] == ["42;640000", "PY;1799539200;-186000"] + [
+        ""
+    ] * 4
     assert decode_version(pages[0]) == 42
