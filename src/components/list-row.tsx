@@ -90,11 +90,7 @@ export function ListRow({
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx(
-        className,
-        'active:bg-black/5',
-        isDisabled && 'opacity-60',
-      )}
+      className={clsx(className, 'active:bg-black/5')}
     >
       {content}
     </Pressable>

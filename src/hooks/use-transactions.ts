@@ -9,6 +9,7 @@ import { usePagedQuery } from './use-paged-query'
 import { useQuery } from './use-query'
 
 const RECENT_TRANSACTION_COUNT = 5
+const PENDING_REFRESH_INTERVAL_MS = 10_000
 
 function getFilterKey({ range, type }: StatementFilter): string[] {
   return [range?.startDate ?? '', range?.endDate ?? '', type ?? '']
@@ -33,7 +34,14 @@ export function useStatementTotals(filter: StatementFilter) {
   )
 }
 
-/** Fetches nothing without an `id`. */
+/** Polls while the transaction is pending. Fetches nothing without an `id`. */
 export function useTransaction(id = '') {
-  return useQuery(id ? ['/transactions', id] : null, () => getTransaction(id))
+  const key = id ? ['/transactions', id] : null
+  const fetchTransaction = () => getTransaction(id)
+  const query = useQuery(key, fetchTransaction)
+  // This second subscription shares the cache entry and exists only while polling is needed.
+  useQuery(query.data?.status === 'pending' ? key : null, fetchTransaction, {
+    refreshIntervalMs: PENDING_REFRESH_INTERVAL_MS,
+  })
+  return query
 }

@@ -8,10 +8,11 @@ import { useTranslation } from 'react-i18next'
 
 import { TabBar } from '@src/components/tab-bar'
 import { useLanguageSync } from '@src/hooks/use-language-sync'
+import { useStaffPharmacies } from '@src/hooks/use-staff-pharmacies'
 
 export default function TabsLayout() {
   const { t } = useTranslation('wallet')
-  const isStaff = false
+  const isStaff = Boolean(useStaffPharmacies().data?.length)
   useLanguageSync()
 
   const items = [

@@ -22,13 +22,14 @@ import { NoTransactions } from '@src/components/transactions/no-transactions'
 import { TransactionRow } from '@src/components/transactions/transaction-row'
 import { useFormatters } from '@src/hooks/use-formatters'
 
-// Withdrawals and payouts never touch a wallet.
+// A payout belongs to a pharmacy and is never in a wallet's statement.
 const WALLET_TRANSACTION_TYPES = [
   'pay',
   'transfer',
   'topup',
   'cardLoad',
   'cardToWallet',
+  'cardWithdraw',
 ] as const
 
 function isOutsideWallet({ source, direction }: Transaction): boolean {
