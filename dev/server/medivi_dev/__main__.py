@@ -23,6 +23,7 @@ from medivi_dev.environment import (
     get_database_url,
 )
 from medivi_dev.fake_services import FakeServices, start_fake_services
+from medivi_dev.health_cards import CARD_PASSWORD, create_health_card_blueprint
 from medivi_dev.http_servers import start_http_server
 from medivi_dev.routes import create_dev_blueprint
 from medivi_dev.seed.logins import LOGINS
@@ -50,6 +51,7 @@ def _create_dev_app(addresses: Addresses, fakes: FakeServices) -> Flask:
     )
     app = create_app(settings, create_adapters(settings))
     app.register_blueprint(create_dev_blueprint(get_runtime(app), fakes.sms, fakes.mail))
+    app.register_blueprint(create_health_card_blueprint(get_runtime(app)))
     preview_origins = [r"http://(localhost|127\.0\.0\.1):\d+$"]
     CORS(app, origins=preview_origins, expose_headers=["Date"], max_age=3600)
     return app
@@ -60,7 +62,8 @@ def _print_summary(addresses: Addresses) -> None:
     click.echo(f"API             {api_url}")
     click.echo(f"SMS inbox       {api_url}/dev/sms")
     click.echo(f"Operator inbox  {api_url}/dev/mail")
-    click.echo(f"Test logins (token PIN {PIN}); any other mobile number creates a new wallet:")
+    click.echo(f"Token PIN {PIN}, health card password {CARD_PASSWORD}")
+    click.echo("Test logins (any other mobile number creates a new wallet):")
     for login in LOGINS:
         click.echo(f"  0{login.phone[3:]}  {login.name}: {login.description}")
 
