@@ -1,3 +1,4 @@
 from medivi.feature import Feature
+from medivi.transfers.routes import router
 
-FEATURE = Feature()
+FEATURE = Feature(routers=[router])
