@@ -1,7 +1,6 @@
 export const transfer = {
   title: 'Transfer',
   balance: 'Wallet balance',
-  source: 'Wallet',
   destinations: {
     wallet: {
       name: 'Wallet',
@@ -82,17 +81,16 @@ export const transfer = {
   },
   scanned: {
     notPharmacyTitle: 'Not a registered pharmacy',
-    notPharmacyMessage: 'This is a transfer from your wallet. Send it only if you know the person.',
+    notPharmacyMessage:
+      'This is a transfer from your wallet. Send it only if you know the person.',
     fixedAmount: 'The QR code sets this amount',
   },
   review: {
     title: 'Review transfer',
     submit: 'Transfer {{amount}}',
-    summary: '{{amount}} to {{name}}',
     arrival: 'Arrives',
   },
   claim: {
-    deadline: 'The recipient needs to verify their ID in Medivi by {{deadline}}. Let them know how.',
     share: 'Share claiming instructions',
     message:
       'I sent {{amount}} to your ID number ({{nationalId}}) with Medivi. To receive it:\n1. Install the Medivi app and sign in with your phone number.\n2. Open More, tap your name, and verify your ID.\nYour ID must be verified by {{deadline}}. Reference: {{reference}}.',

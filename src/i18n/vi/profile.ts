@@ -2,11 +2,12 @@ import type { profile as english } from '../en/profile'
 
 export const profile: typeof english = {
   title: 'Hồ sơ cá nhân',
-  details: 'Thông tin của bạn',
   phone: 'Số điện thoại',
   name: {
     label: 'Họ và tên',
     missing: 'Thêm họ và tên',
+    edit: 'Sửa',
+    editLabel: 'Sửa họ và tên',
     title: 'Họ và tên của bạn',
     hint: 'Nhập đúng như trên thẻ CCCD.',
     required: 'Vui lòng nhập họ và tên.',
@@ -16,28 +17,30 @@ export const profile: typeof english = {
     number: 'Số CCCD',
     submittedAt: 'Đã gửi',
     none: {
-      badge: 'Chưa xác thực',
+      title: 'Chưa xác thực',
       message: 'Xác thực để nhận tiền được chuyển đến số CCCD của bạn.',
       action: 'Xác thực ngay',
     },
     pending: {
-      badge: 'Đang duyệt',
-      message: 'Medivi đang kiểm tra CCCD. Bạn sẽ nhận thông báo khi có kết quả.',
+      title: 'Đang duyệt',
+      message:
+        'Medivi đang kiểm tra CCCD. Bạn sẽ nhận thông báo khi có kết quả.',
       action: 'Sửa thông tin',
     },
     verified: {
-      badge: 'Đã xác thực',
+      title: 'Đã xác thực',
       message: 'Tiền chuyển đến số CCCD của bạn sẽ vào thẳng ví.',
     },
     rejected: {
-      badge: 'Bị từ chối',
+      title: 'Bị từ chối',
       message: 'Không thể xác thực CCCD: {{reason}}',
       action: 'Gửi lại',
     },
   },
   submission: {
     title: 'Xác thực CCCD',
-    intro: 'Medivi đối chiếu ảnh với họ tên và số CCCD. Chỉ nhân viên Medivi xem được ảnh.',
+    intro:
+      'Medivi đối chiếu ảnh với họ tên và số CCCD. Chỉ nhân viên Medivi xem được ảnh.',
     numberRequired: 'Vui lòng nhập 12 chữ số trên thẻ CCCD.',
     photo: 'Mặt trước thẻ CCCD',
     photoHint: 'Chụp đủ bốn góc, đủ sáng và không bị lóa.',

@@ -3,7 +3,6 @@ import type { transfer as english } from '../en/transfer'
 export const transfer: typeof english = {
   title: 'Chuyển tiền',
   balance: 'Số dư ví',
-  source: 'Ví Medivi',
   destinations: {
     wallet: {
       name: 'Ví Medivi',
@@ -84,17 +83,16 @@ export const transfer: typeof english = {
   },
   scanned: {
     notPharmacyTitle: 'Không phải nhà thuốc đã đăng ký',
-    notPharmacyMessage: 'Đây là giao dịch chuyển tiền từ ví. Chỉ chuyển khi bạn biết rõ người nhận.',
+    notPharmacyMessage:
+      'Đây là giao dịch chuyển tiền từ ví. Chỉ chuyển khi bạn biết rõ người nhận.',
     fixedAmount: 'Số tiền do mã QR ấn định',
   },
   review: {
     title: 'Xác nhận chuyển tiền',
     submit: 'Chuyển {{amount}}',
-    summary: '{{amount}} đến {{name}}',
     arrival: 'Thời gian nhận',
   },
   claim: {
-    deadline: 'Người nhận cần xác thực CCCD trên Medivi trước {{deadline}}. Hãy báo cho họ cách nhận tiền.',
     share: 'Gửi hướng dẫn nhận tiền',
     message:
       'Tôi đã chuyển {{amount}} đến số CCCD của bạn ({{nationalId}}) qua Medivi. Để nhận tiền:\n1. Cài ứng dụng Medivi và đăng nhập bằng số điện thoại.\n2. Mở mục Thêm, chạm vào tên của bạn và xác thực CCCD.\nCCCD cần được xác thực trước {{deadline}}. Mã giao dịch: {{reference}}.',
