@@ -33,6 +33,7 @@ const NAME_CORRECTIONS = {
   'Qui Nhon': null,
   'Sa Dec': 'Sa Đéc',
   'Tra Que Vegetable Village': null,
+  'Yên Phụ': null, // Its position is 2 km off.
 }
 const ADMINISTRATIVE_PREFIX = /^(thị trấn|thị xã|thành phố|huyện|xã) /iu
 

@@ -5,7 +5,7 @@ import { useAdapters } from '@src/adapters/context'
 import type { Coordinates } from '@src/lib/map/coordinates'
 
 const PIN_ID = 'preview'
-const PREVIEW_RADIUS_KM = 1.5
+const PREVIEW_RADIUS_KM = 1
 
 /** A static map with one pin. */
 export function LocationPreview({ lat, lng }: Coordinates) {
@@ -20,7 +20,7 @@ export function LocationPreview({ lat, lng }: Coordinates) {
   return (
     <View
       aria-hidden
-      className="h-40 overflow-hidden rounded-card border border-gray-100"
+      className="h-48 overflow-hidden rounded-card border border-gray-100"
     >
       <MapView isStatic region={region} pins={pins} selectedPinId={PIN_ID} />
     </View>

@@ -6,8 +6,9 @@ import Animated, {
 import Svg from 'react-native-svg'
 
 import type { MapViewProps } from '@src/adapters/map-view'
+import { areOverlapping, type Box } from '@src/lib/map/boxes'
 import type { Marker } from '@src/lib/map/clusters'
-import { type Box, layOutPlaceLabels } from '@src/lib/map/places'
+import { layOutPlaceLabels } from '@src/lib/map/places'
 import {
   type Camera,
   getWorldSize,
@@ -30,8 +31,10 @@ interface MapCanvasProps extends Pick<
   viewport: Viewport
   liveCamera: SharedValue<Camera>
   markers: Marker[]
-  /** Areas that other views cover, where a place name would be cut off. */
-  coveredBoxes: Box[]
+  /** The area in which a place name is not cut off. */
+  labelBounds: Box
+  /** The part of `labelBounds` that the buttons cover. */
+  controlsBox: Box
   onMarkerPress: (marker: Marker) => void
 }
 
@@ -42,7 +45,8 @@ export function MapCanvas({
   region,
   ringCenter,
   markers,
-  coveredBoxes,
+  labelBounds,
+  controlsBox,
   selectedPinId,
   isStatic,
   onMarkerPress,
@@ -62,13 +66,16 @@ export function MapCanvas({
   const rings = ringCenter
     ? layOutRings(region.center, region.radiusKm, viewport)
     : []
-  const placeLabels = layOutPlaceLabels(viewport, [
-    ...coveredBoxes,
-    ...markers.map(getMarkerBox),
-    ...rings.flatMap(ring => [
-      { ...ring.center, ...RING_CENTER_SIZE },
-      ...(ring.labelBox ? [ring.labelBox] : []),
-    ]),
+  const markerBoxes = markers.map(getMarkerBox)
+  const labelledRings = rings.filter(
+    ({ labelBox }) =>
+      labelBox && !markerBoxes.some(box => areOverlapping(box, labelBox)),
+  )
+  const placeLabels = layOutPlaceLabels(viewport, labelBounds, [
+    controlsBox,
+    ...markerBoxes,
+    ...rings.map(ring => ({ ...ring.center, ...RING_CENTER_SIZE })),
+    ...labelledRings.flatMap(ring => ring.labelBox ?? []),
   ])
 
   return (
@@ -79,7 +86,7 @@ export function MapCanvas({
           <DistanceRings rings={rings} isUserAtCenter={ringCenter === 'user'} />
         )}
       </Svg>
-      {rings.map(ring => (
+      {labelledRings.map(ring => (
         <RingLabel key={ring.distanceKm} ring={ring} />
       ))}
       {placeLabels.map(({ name, isMajor, x, y }) => (

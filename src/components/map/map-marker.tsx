@@ -2,8 +2,8 @@ import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
+import type { Box } from '@src/lib/map/boxes'
 import type { Marker } from '@src/lib/map/clusters'
-import type { Box } from '@src/lib/map/places'
 
 import { Text } from '../text'
 import { PinShape } from './pin-shape'

@@ -24,7 +24,10 @@ import { useMapCamera } from './use-map-camera'
 const ATTRIBUTION = '© OpenStreetMap contributors · GeoNames'
 /** The pixels drawn beyond each edge, which a drag reveals before the next render. */
 const OVERSCAN = 120
-const REGION_MARGIN = 22
+const REGION_MARGIN = 20
+const ATTRIBUTION_HEIGHT = 16
+/** The area at the bottom right that the buttons and their margins cover. */
+const CONTROLS_SIZE = { width: 58, height: 156 }
 const NO_PINS: MapPin[] = []
 const NO_INSETS = { top: 0, bottom: 0 }
 
@@ -82,11 +85,17 @@ function MeasuredMap({
     width: 2 * canvasCenter.x,
     height: 2 * canvasCenter.y,
   }
-  const topInsetBox = {
+  const labelBounds = {
     x: canvasCenter.x,
-    y: insets.top / 2 - canvasOffset.top,
+    y: canvasCenter.y - ATTRIBUTION_HEIGHT / 2,
     width: size.width,
-    height: insets.top,
+    height: visibleHeight - ATTRIBUTION_HEIGHT,
+  }
+  const controlsBox = {
+    x: canvasCenter.x + size.width / 2,
+    y: canvasCenter.y + visibleHeight / 2,
+    width: isStatic ? 0 : 2 * CONTROLS_SIZE.width,
+    height: 2 * CONTROLS_SIZE.height,
   }
 
   // The selected pin is never clustered, and is last so that it is drawn on top.
@@ -123,7 +132,8 @@ function MeasuredMap({
               viewport={viewport}
               liveCamera={liveCamera}
               markers={markers}
-              coveredBoxes={[topInsetBox]}
+              labelBounds={labelBounds}
+              controlsBox={controlsBox}
               onMarkerPress={handleMarkerPress}
             />
           </View>

@@ -40,7 +40,7 @@ export function NotificationRow({
       )}
       onPress={() => onPress()}
       className={clsx(
-        '-mx-2 mb-1 flex-row gap-3 rounded-card px-2 py-2.5 active:opacity-70',
+        '-mx-4 mb-px flex-row gap-3 px-4 py-3 active:opacity-70',
         !isRead && 'bg-primary-50',
       )}
     >

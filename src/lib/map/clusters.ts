@@ -29,7 +29,7 @@ export interface Marker {
 
 export type ClusterIndex = Supercluster<MapPin>
 
-const CLUSTER_RADIUS_PIXELS = 40
+const CLUSTER_RADIUS_PIXELS = 34
 
 export function createClusterIndex(pins: MapPin[]): ClusterIndex {
   return new Supercluster<MapPin>({
@@ -53,7 +53,7 @@ export function getMarkers(index: ClusterIndex, viewport: Viewport): Marker[] {
   const northEast = getCorner(viewport.width, 0)
   const features = index.getClusters(
     [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
-    Math.floor(viewport.camera.zoom),
+    Math.round(viewport.camera.zoom),
   )
 
   return features.map(({ geometry, properties }) => {

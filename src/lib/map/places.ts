@@ -1,62 +1,52 @@
 import places from '@src/assets/map/places.json'
 
+import { areOverlapping, type Box, containsBox } from './boxes'
 import type { Coordinates } from './coordinates'
 import {
-  containsPixel,
   convertToPixel,
   getPixelsPerKm,
   getWorldSize,
   type Point,
   projectCoordinates,
-  type Size,
   type Viewport,
 } from './projection'
-
-/** A rectangle, given by its centre pixel and its size. */
-export type Box = Point & Size
 
 export interface PlaceLabel extends Box {
   name: string
   isMajor: boolean
 }
 
-const LABEL_HEIGHT = 18
-const CHARACTER_WIDTH = 8
-const LABEL_SPACING = 6
+// A label's box includes the space that it keeps free.
+const LABEL_HEIGHT = 24
+const CHARACTER_WIDTH = 7
+const LABEL_PADDING = 12
 /** A major label that collides is tried at these vertical offsets, in order. */
-const LABEL_OFFSETS = [0, 30, -30]
+const LABEL_OFFSETS = [0, 26, -26, 38]
 
 const projectedPlaces = places.map(place => ({
   ...place,
   point: projectCoordinates(place),
 }))
 
-function areOverlapping(first: Box, second: Box): boolean {
-  return (
-    Math.abs(first.x - second.x) <
-      (first.width + second.width) / 2 + LABEL_SPACING &&
-    Math.abs(first.y - second.y) <
-      (first.height + second.height) / 2 + LABEL_SPACING
-  )
-}
-
-/** Positions place names in priority order, omitting those that would collide. */
+/** Positions place names within `bounds`, in priority order, omitting those that would collide. */
 export function layOutPlaceLabels(
   viewport: Viewport,
+  bounds: Box,
   obstacles: Box[],
 ): PlaceLabel[] {
   const labels: PlaceLabel[] = []
   const occupiedBoxes = [...obstacles]
+  const isFree = (box: Box) =>
+    containsBox(bounds, box) &&
+    !occupiedBoxes.some(other => areOverlapping(box, other))
 
   for (const { name, isMajor, minZoom, point } of projectedPlaces) {
     if (viewport.camera.zoom < minZoom) continue
     const { x, y } = convertToPixel(point, viewport)
-    if (!containsPixel(viewport, { x, y })) continue
-
-    const size = { width: name.length * CHARACTER_WIDTH, height: LABEL_HEIGHT }
-    const box = LABEL_OFFSETS.slice(0, isMajor ? undefined : 1)
-      .map(offset => ({ x, y: y + offset, ...size }))
-      .find(box => !occupiedBoxes.some(other => areOverlapping(box, other)))
+    const width = name.length * CHARACTER_WIDTH + LABEL_PADDING
+    const box = (isMajor ? LABEL_OFFSETS : [0])
+      .map(offset => ({ x, y: y + offset, width, height: LABEL_HEIGHT }))
+      .find(isFree)
     if (!box) continue
 
     occupiedBoxes.push(box)

@@ -74,13 +74,3 @@ export function convertFromPixel(pixel: Point, viewport: Viewport): Point {
 export function getPixel(coordinates: Coordinates, viewport: Viewport): Point {
   return convertToPixel(projectCoordinates(coordinates), viewport)
 }
-
-/** Whether `pixel` is in the area and at least `margin` pixels from its edges. */
-export function containsPixel(size: Size, pixel: Point, margin = 0): boolean {
-  return (
-    pixel.x >= margin &&
-    pixel.x <= size.width - margin &&
-    pixel.y >= margin &&
-    pixel.y <= size.height - margin
-  )
-}

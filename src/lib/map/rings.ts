@@ -1,5 +1,5 @@
+import type { Box } from './boxes'
 import type { Coordinates } from './coordinates'
-import type { Box } from './places'
 import {
   getPixel,
   getPixelsPerKm,
@@ -17,10 +17,10 @@ export interface Ring {
   labelBox?: Box
 }
 
-const RING_INTERVALS_KM = [0.25, 0.5, 1, 2.5, 5]
+const RING_INTERVALS_KM = [0.25, 0.5, 1, 2, 2.5, 5]
 const MAX_RING_COUNT = 5
-const MIN_RING_SPACING_PIXELS = 26
-const LABEL_SIZE = { width: 56, height: 22 }
+const MIN_RING_SPACING_PIXELS = 24
+const LABEL_SIZE = { width: 48, height: 18 }
 
 /** Returns evenly spaced rings up to `radiusKm`, as many as stay readable. */
 export function layOutRings(
@@ -33,25 +33,23 @@ export function layOutRings(
   const intervalKm =
     RING_INTERVALS_KM.find(
       interval =>
+        radiusKm % interval === 0 &&
         radiusKm / interval <= MAX_RING_COUNT &&
         interval * pixelsPerKm >= MIN_RING_SPACING_PIXELS,
     ) ?? radiusKm
 
-  return Array.from(
-    { length: Math.ceil(radiusKm / intervalKm) },
-    (_, index) => {
-      const distanceKm = Math.min((index + 1) * intervalKm, radiusKm)
-      const radius = distanceKm * pixelsPerKm
-      return {
-        distanceKm,
-        center,
-        radius,
-        isOutermost: distanceKm === radiusKm,
-        labelBox:
-          radius >= MIN_RING_SPACING_PIXELS
-            ? { x: center.x, y: center.y - radius, ...LABEL_SIZE }
-            : undefined,
-      }
-    },
-  )
+  return Array.from({ length: radiusKm / intervalKm }, (_, index) => {
+    const distanceKm = (index + 1) * intervalKm
+    const radius = distanceKm * pixelsPerKm
+    return {
+      distanceKm,
+      center,
+      radius,
+      isOutermost: distanceKm === radiusKm,
+      labelBox:
+        radius >= MIN_RING_SPACING_PIXELS
+          ? { x: center.x, y: center.y - radius, ...LABEL_SIZE }
+          : undefined,
+    }
+  })
 }

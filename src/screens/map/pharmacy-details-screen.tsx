@@ -146,7 +146,7 @@ function AcceptedMethods({
 function PharmacySkeleton() {
   return (
     <SkeletonGroup className="gap-4">
-      <Skeleton className="h-40 rounded-card" />
+      <Skeleton className="h-48 rounded-card" />
       <Skeleton className="h-7 w-3/4" />
       <Skeleton className="h-4 w-1/2" />
       <Skeleton className="h-28 rounded-card" />
