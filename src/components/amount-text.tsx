@@ -8,6 +8,7 @@ import { Text } from './text'
 
 const NARROW_SCREEN_WIDTH = 360
 const LONG_AMOUNT = 100_000_000
+const SYMBOL_FONT_SIZE = 24
 
 interface AmountTextProps {
   amount: number
@@ -30,22 +31,21 @@ export function AmountText({
   const { width } = useWindowDimensions()
   const needsSmallerSize =
     variant === 'hero' && (amount >= LONG_AMOUNT || width < NARROW_SCREEN_WIDTH)
+  // Both runs share a variant, because differing line heights clip the digits on Android.
+  const textProps = {
+    variant: needsSmallerSize ? 'amount' : variant,
+    tone,
+    maxFontSizeMultiplier: 1.15,
+  } as const
   return (
     <Text
-      variant={needsSmallerSize ? 'amount' : variant}
-      tone={tone}
+      {...textProps}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.15}
       className={className}
     >
       {`${sign}${formatNumber(amount)} `}
-      <Text
-        variant="title"
-        tone={tone}
-        maxFontSizeMultiplier={1.15}
-        style={{ lineHeight: undefined }}
-      >
+      <Text {...textProps} style={{ fontSize: SYMBOL_FONT_SIZE }}>
         {CURRENCY_SYMBOL}
       </Text>
     </Text>

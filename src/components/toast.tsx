@@ -11,6 +11,8 @@ import { useAnnouncement } from '@src/hooks/use-announcement'
 import { Icon } from './icon'
 import { Text } from './text'
 
+const HEADER_HEIGHT = 56
+
 const TOAST_KINDS = {
   success: { icon: CircleCheck, durationMs: 3000 },
   error: { icon: CircleAlert, durationMs: 6000 },
@@ -45,7 +47,7 @@ export function ToastHost() {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ top: insets.top + 8, pointerEvents: 'none' }}
+      style={{ top: insets.top + HEADER_HEIGHT, pointerEvents: 'none' }}
     >
       <Animated.View
         entering={FadeIn.duration(150)}

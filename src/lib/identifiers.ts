@@ -18,9 +18,9 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+84(\d{3})(\d{3})(\d{3})$/, '0$1 $2 $3')
 }
 
-/** `•••• 4821` */
+/** `•••• 4821`, which never wraps between the dots and the digits. */
 export function maskNumber(value: string): string {
-  return `•••• ${value.slice(-4)}`
+  return `••••\u00A0${value.slice(-4)}`
 }
 
 /** The initials of the last two words, where a Vietnamese name has the given name. */

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { buildTransaction } from '@dev/fake-api/core'
 import { http, replyWithError } from '@dev/fake-api/http'
+import { buildQrHandler } from '@dev/fake-api/pay'
 import { fakeApi } from '@dev/fake-api/server'
 import type { Transaction } from '@src/api/transactions'
 import { renderApp } from '@test/support/render'
@@ -25,6 +26,7 @@ test('a payment shows its amount, time in Vietnam and source', async () => {
 })
 
 test('Pay again opens a payment to the same pharmacy for the same amount', async () => {
+  fakeApi.use(buildQrHandler())
   const { getPathname, getSearchParams } = await openTransaction()
 
   fireEvent.press(screen.getByRole('button', { name: 'Pay again' }))

@@ -24,6 +24,7 @@ export default function HomeRoute() {
       onPay={() => router.navigate('/pay')}
       onTransfer={() => router.navigate('/transfer')}
       onTopUp={() => router.navigate('/top-up')}
+      onContactSupport={() => router.navigate('/feedback')}
       onOpenStatement={() => router.navigate('/statement')}
       onOpenTransaction={({ id }) => router.navigate(`/transactions/${id}`)}
     />

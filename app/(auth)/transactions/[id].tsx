@@ -2,6 +2,7 @@ import { type Href, router, useLocalSearchParams } from 'expo-router'
 
 import type { Transaction } from '@src/api/transactions'
 import { PendingCheckout } from '@src/components/bank-cards/pending-checkout'
+import { ClaimInstructionsButton } from '@src/components/transfer/claim-instructions-button'
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
 import { useShareReceipt } from '@src/hooks/use-share-receipt'
 import { useTransaction } from '@src/hooks/use-transactions'
@@ -26,7 +27,10 @@ export default function TransactionDetailRoute() {
     <TransactionDetailScreen
       transaction={useTransaction(id)}
       renderPendingActions={transaction => (
-        <PendingCheckout transaction={transaction} />
+        <>
+          <PendingCheckout transaction={transaction} />
+          <ClaimInstructionsButton transaction={transaction} />
+        </>
       )}
       blockedReason={useMoneyBlockedReason()}
       onFollowUp={(followUp, transaction) =>

@@ -17,9 +17,9 @@ export const wallet = {
   transfer: 'Transfer',
   topUpGuide: 'Top-up guide',
   recentActivity: 'Recent activity',
+  contactSupport: 'Contact us',
   lockedTitle: 'Your wallet is locked',
-  lockedMessage:
-    'It can receive money but cannot pay or transfer. Write to us under More, Feedback.',
+  lockedMessage: 'It can receive money but cannot pay or transfer.',
   info: {
     title: 'Wallet info',
     active: 'Active',

@@ -19,9 +19,10 @@ export const wallet: typeof english = {
   transfer: 'Chuyển tiền',
   topUpGuide: 'Nạp tiền',
   recentActivity: 'Giao dịch gần đây',
+  contactSupport: 'Liên hệ',
   lockedTitle: 'Ví đang bị khóa',
   lockedMessage:
-    'Ví vẫn nhận được tiền nhưng không thể thanh toán hay chuyển tiền. Hãy liên hệ tại Thêm, Góp ý.',
+    'Ví vẫn nhận được tiền nhưng không thể thanh toán hay chuyển tiền.',
   info: {
     title: 'Thông tin ví',
     active: 'Hoạt động',

@@ -9,7 +9,7 @@ import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { Transaction } from '@src/api/transactions'
-import { CountBadge } from '@src/components/badge'
+
 import { IconButton } from '@src/components/button'
 import { LogoMark } from '@src/components/logo-mark'
 import { Notice } from '@src/components/notice'
@@ -27,6 +27,8 @@ import { usePullToRefresh } from '@src/hooks/use-pull-to-refresh'
 
 import { BalanceSummary, type BalanceSummaryProps } from './balance-summary'
 
+const MAX_BELL_COUNT = 9
+
 interface HomeScreenProps extends BalanceSummaryProps {
   transactions: QueryState<Transaction[]>
   unreadCount: number
@@ -37,6 +39,7 @@ interface HomeScreenProps extends BalanceSummaryProps {
   onPay: () => void
   onTransfer: () => void
   onTopUp: () => void
+  onContactSupport: () => void
   onOpenStatement: () => void
   onOpenTransaction: (transaction: Transaction) => void
 }
@@ -93,6 +96,10 @@ export function HomeScreen(props: HomeScreenProps) {
               icon={Lock}
               title={t('lockedTitle')}
               message={t('lockedMessage')}
+              action={{
+                label: t('contactSupport'),
+                onPress: props.onContactSupport,
+              }}
             />
           )}
           <Section
@@ -150,13 +157,24 @@ function HomeHeader({
           }
           onPress={onOpenNotifications}
         />
-        <View
-          aria-hidden
-          className="absolute -top-0.5 right-0"
-          style={{ pointerEvents: 'none' }}
-        >
-          <CountBadge count={unreadCount} />
-        </View>
+        {unreadCount > 0 && (
+          <View
+            aria-hidden
+            className="absolute right-0.5 top-0.5 h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-primary-50 bg-error-600 px-1"
+            style={{ pointerEvents: 'none' }}
+          >
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone="inverse"
+              allowFontScaling={false}
+            >
+              {unreadCount > MAX_BELL_COUNT
+                ? `${MAX_BELL_COUNT}+`
+                : unreadCount}
+            </Text>
+          </View>
+        )}
       </View>
     </View>
   )
