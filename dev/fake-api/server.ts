@@ -6,6 +6,7 @@ import { coreHandlers } from './core'
 import { createNearbyHandlers } from './nearby'
 import { createNotificationHandlers } from './notifications'
 import { tokenHandlers } from './token'
+import { transferHandlers } from './transfer'
 
 /** Answers with the default handlers. A test scripts other replies with `fakeApi.use(...)`. */
 export const fakeApi = setupServer(
@@ -15,4 +16,5 @@ export const fakeApi = setupServer(
   ...createNearbyHandlers(),
   ...createNotificationHandlers(),
   ...tokenHandlers,
+  ...transferHandlers,
 )

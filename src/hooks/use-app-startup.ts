@@ -6,10 +6,6 @@ import { useFonts } from 'expo-font'
 import { hide } from 'expo-splash-screen'
 import { useEffect } from 'react'
 
-import { showToast } from '@src/components/toast'
-import { i18n } from '@src/i18n'
-import { useSessionStore } from '@src/state/session-store'
-
 import { useConnectivityMonitor } from './use-connectivity-monitor'
 import { useSessionPersistence } from './use-session'
 
@@ -24,17 +20,12 @@ const FONTS = {
 export function useAppStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONTS)
   const isSessionRestored = useSessionPersistence()
-  const hasSessionExpired = useSessionStore(state => state.hasExpired)
   const isReady = (areFontsLoaded || fontError !== null) && isSessionRestored
   useConnectivityMonitor()
 
   useEffect(() => {
     if (isReady) hide()
   }, [isReady])
-
-  useEffect(() => {
-    if (hasSessionExpired) showToast(i18n.t('system:sessionExpired'), 'error')
-  }, [hasSessionExpired])
 
   return isReady
 }

@@ -11,9 +11,11 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-reanimated', () =>
   jest.requireActual('react-native-reanimated/mock'),
 )
-jest.mock('@gorhom/bottom-sheet', () =>
-  jest.requireActual('@gorhom/bottom-sheet/mock'),
-)
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  default: jest.requireActual('@test/fakes/bottom-sheet').FakeBottomSheet,
+}))
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -8,7 +8,6 @@ export const system = {
     offline: "You're offline. Reconnect to pay or transfer.",
     rooted: 'Payments are blocked on a rooted or jailbroken phone.',
   },
-  sessionExpired: 'You were signed out. Sign in again to continue.',
   rooted: {
     title: "This phone isn't safe for payments",
     message:

@@ -9,7 +9,6 @@ export const system = {
       'Không có kết nối. Vui lòng kết nối lại để thanh toán hoặc chuyển tiền.',
     rooted: 'Không thể giao dịch trên điện thoại đã root hoặc jailbreak.',
   },
-  sessionExpired: 'Phiên đăng nhập đã kết thúc. Vui lòng đăng nhập lại.',
   rooted: {
     title: 'Điện thoại này không an toàn để giao dịch',
     message:
