@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
 
 import { useAdapters } from '@src/adapters/context'
+import { countCharacters } from '@src/lib/text'
 import { colors } from '@src/theme/colors'
 
 import { IconButton, LinkButton } from './button'
@@ -77,7 +78,7 @@ export function TextField({
       errorMessage={errorMessage}
       counter={
         characterLimit
-          ? `${inputProps.value.length}/${characterLimit}`
+          ? `${countCharacters(inputProps.value)}/${characterLimit}`
           : undefined
       }
     >
