@@ -3,7 +3,10 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { type FakeCardReader, foreignCard } from '@test/fakes/fake-card-reader'
-import { type CardPersonalisation, FakeHealthCard } from '@test/fakes/fake-health-card'
+import {
+  type CardPersonalisation,
+  FakeHealthCard,
+} from '@test/fakes/fake-health-card'
 
 // Frames 0 to 2 authenticate the card. The server performs the operation before frame 3.
 const SCENARIOS = {
@@ -18,7 +21,8 @@ type Scenario = keyof typeof SCENARIOS
 const cardsByUid = new Map<string, FakeHealthCard>()
 
 function getCard(personalisation: CardPersonalisation): FakeHealthCard {
-  const card = cardsByUid.get(personalisation.uid) ?? new FakeHealthCard(personalisation)
+  const card =
+    cardsByUid.get(personalisation.uid) ?? new FakeHealthCard(personalisation)
   cardsByUid.set(card.uid, card)
   return card
 }
@@ -29,7 +33,9 @@ interface CardReaderPanelProps {
 }
 
 /** Stands in for the user's hand: while the app waits for a card, it offers every issued one. */
-export function CardReaderPanel(props: CardReaderPanelProps): ReactElement | null {
+export function CardReaderPanel(
+  props: CardReaderPanelProps,
+): ReactElement | null {
   return useStore(props.reader.pendingConnection) && <CardChooser {...props} />
 }
 
@@ -45,13 +51,16 @@ function CardChooser({ reader, apiUrl }: CardReaderPanelProps): ReactElement {
 
   function presentCard(personalisation: CardPersonalisation): void {
     const card = getCard(personalisation)
-    const presentedCard = scenario === 'Wrong keys' ? card.createCounterfeit() : card
+    const presentedCard =
+      scenario === 'Wrong keys' ? card.createCounterfeit() : card
     reader.presentCard(presentedCard, SCENARIOS[scenario])
   }
 
   return (
     <View testID="card-reader-panel" style={styles.panel}>
-      <Text style={styles.text}>Fake card reader: choose how, then which card</Text>
+      <Text style={styles.text}>
+        Fake card reader: choose how, then which card
+      </Text>
       <View style={styles.row}>
         {(Object.keys(SCENARIOS) as Scenario[]).map(name => (
           <Choice
@@ -70,7 +79,10 @@ function CardChooser({ reader, apiUrl }: CardReaderPanelProps): ReactElement {
             onPress={() => presentCard(card)}
           />
         ))}
-        <Choice label="Bus pass" onPress={() => reader.presentCard(foreignCard)} />
+        <Choice
+          label="Bus pass"
+          onPress={() => reader.presentCard(foreignCard)}
+        />
       </ScrollView>
     </View>
   )
@@ -82,7 +94,11 @@ interface ChoiceProps {
   onPress: () => void
 }
 
-function Choice({ label, isSelected = false, onPress }: ChoiceProps): ReactElement {
+function Choice({
+  label,
+  isSelected = false,
+  onPress,
+}: ChoiceProps): ReactElement {
   return (
     <Pressable
       role="button"

@@ -9,7 +9,10 @@ import {
 
 import type { FakeHealthCard } from './fake-health-card'
 
-export type ContactlessCard = Pick<FakeHealthCard, 'uid' | 'transceive' | 'powerOff'>
+export type ContactlessCard = Pick<
+  FakeHealthCard,
+  'uid' | 'transceive' | 'powerOff'
+>
 
 export interface PresentationOptions {
   /** The zero-based index of the first frame that the card no longer answers. */
@@ -57,14 +60,18 @@ export class FakeCardReader implements NfcReader {
     this.removeCard()
   }
 
-  presentCard(card: ContactlessCard, { removeAtFrame }: PresentationOptions = {}): void {
+  presentCard(
+    card: ContactlessCard,
+    { removeAtFrame }: PresentationOptions = {},
+  ): void {
     const pendingConnection = this.takePendingConnection()
-    if (!pendingConnection) throw new Error('presentCard was called without a pending connect')
+    if (!pendingConnection)
+      throw new Error('presentCard was called without a pending connect')
     this.card = card
     let frameIndex = 0
     pendingConnection.resolve({
       uid: card.uid,
-      transceive: async (command) => {
+      transceive: async command => {
         if (frameIndex++ === removeAtFrame) this.removeCard()
         if (this.card !== card) throw new NfcError('connectionLost')
         return card.transceive(command)

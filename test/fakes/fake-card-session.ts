@@ -5,7 +5,10 @@ const BLOCK_SIZE = 16
 const MAC_SIZE = 8
 const PADDING_MARKER = 0x80
 
-export function createCipher(key: Uint8Array, iv: Uint8Array = new Uint8Array(BLOCK_SIZE)) {
+export function createCipher(
+  key: Uint8Array,
+  iv: Uint8Array = new Uint8Array(BLOCK_SIZE),
+) {
   return cbc(key, iv, { disablePadding: true })
 }
 
@@ -37,11 +40,19 @@ export class FakeCardSession {
   /** Returns the command body without its MAC, or null if the MAC is wrong. */
   verifyCommand(instruction: number, body: Uint8Array): Uint8Array | null {
     const payload = body.slice(0, -MAC_SIZE)
-    return equalBytes(body.slice(-MAC_SIZE), this.computeMac(instruction, payload)) ? payload : null
+    return equalBytes(
+      body.slice(-MAC_SIZE),
+      this.computeMac(instruction, payload),
+    )
+      ? payload
+      : null
   }
 
   decryptCommandData(ciphertext: Uint8Array): Uint8Array {
-    const paddedData = createCipher(this.encKey, this.computeIv(0xa5, 0x5a)).decrypt(ciphertext)
+    const paddedData = createCipher(
+      this.encKey,
+      this.computeIv(0xa5, 0x5a),
+    ).decrypt(ciphertext)
     return paddedData.slice(0, paddedData.lastIndexOf(PADDING_MARKER))
   }
 
@@ -53,19 +64,33 @@ export class FakeCardSession {
   }
 
   private encryptResponseData(data: Uint8Array): Uint8Array {
-    const paddedData = new Uint8Array((Math.floor(data.length / BLOCK_SIZE) + 1) * BLOCK_SIZE)
+    const paddedData = new Uint8Array(
+      (Math.floor(data.length / BLOCK_SIZE) + 1) * BLOCK_SIZE,
+    )
     paddedData.set([...data, PADDING_MARKER])
-    return createCipher(this.encKey, this.computeIv(0x5a, 0xa5)).encrypt(paddedData)
+    return createCipher(this.encKey, this.computeIv(0x5a, 0xa5)).encrypt(
+      paddedData,
+    )
   }
 
   private computeMac(code: number, data: Uint8Array): Uint8Array {
-    const prefix = Uint8Array.of(code, ...this.encodeCounter(), ...this.transactionIdentifier)
-    return cmac(concatBytes(prefix, data), this.macKey).filter((_, index) => index % 2 === 1)
+    const prefix = Uint8Array.of(
+      code,
+      ...this.encodeCounter(),
+      ...this.transactionIdentifier,
+    )
+    return cmac(concatBytes(prefix, data), this.macKey).filter(
+      (_, index) => index % 2 === 1,
+    )
   }
 
   private computeIv(...label: number[]): Uint8Array {
     const block = new Uint8Array(BLOCK_SIZE)
-    block.set([...label, ...this.transactionIdentifier, ...this.encodeCounter()])
+    block.set([
+      ...label,
+      ...this.transactionIdentifier,
+      ...this.encodeCounter(),
+    ])
     return createCipher(this.encKey).encrypt(block)
   }
 

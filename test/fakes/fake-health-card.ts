@@ -1,4 +1,9 @@
-import { bytesToHex, concatBytes, equalBytes, hexToBytes } from '@noble/ciphers/utils.js'
+import {
+  bytesToHex,
+  concatBytes,
+  equalBytes,
+  hexToBytes,
+} from '@noble/ciphers/utils.js'
 
 import { createCipher, FakeCardSession } from './fake-card-session'
 
@@ -15,7 +20,13 @@ export interface CardPersonalisation {
 type ByteSource = (length: number) => Uint8Array
 
 const ISO_CLASS = 0x00
-const INSTRUCTION = { authenticate: 0x71, proof: 0xaf, read: 0xad, write: 0x8d, commit: 0xc7 }
+const INSTRUCTION = {
+  authenticate: 0x71,
+  proof: 0xaf,
+  read: 0xad,
+  write: 0x8d,
+  commit: 0xc7,
+}
 const STATUS = {
   selected: '9000',
   applicationNotFound: '6A82',
@@ -32,15 +43,17 @@ const STATUS = {
 const NO_DATA = new Uint8Array()
 
 // The nonces need not be unpredictable here, and Hermes has no crypto.getRandomValues.
-const generateBytes: ByteSource = (length) =>
+const generateBytes: ByteSource = length =>
   Uint8Array.from({ length }, () => Math.floor(Math.random() * 256))
 
-const rotateLeft = (bytes: Uint8Array) => concatBytes(bytes.slice(1), bytes.slice(0, 1))
+const rotateLeft = (bytes: Uint8Array) =>
+  concatBytes(bytes.slice(1), bytes.slice(0, 1))
 
 const decodeLittleEndian = (bytes: Uint8Array) =>
   bytes.reduceRight((value, byte) => value * 256 + byte, 0)
 
-const formatResponse = (data: Uint8Array, status: string) => bytesToHex(data).toUpperCase() + status
+const formatResponse = (data: Uint8Array, status: string) =>
+  bytesToHex(data).toUpperCase() + status
 
 /** A MIFARE DESFire EV2 card with one application. It shares no code with the server. */
 export class FakeHealthCard {
@@ -52,11 +65,17 @@ export class FakeHealthCard {
   private challenge: { key: Uint8Array; rndB: Uint8Array } | null = null
   private session: FakeCardSession | null = null
 
-  constructor(personalisation: CardPersonalisation, createNonce = generateBytes) {
+  constructor(
+    personalisation: CardPersonalisation,
+    createNonce = generateBytes,
+  ) {
     this.personalisation = personalisation
     this.createNonce = createNonce
     this.files = new Map(
-      personalisation.files.map(({ number, pages }) => [number, hexToBytes(pages.join(''))]),
+      personalisation.files.map(({ number, pages }) => [
+        number,
+        hexToBytes(pages.join('')),
+      ]),
     )
   }
 
@@ -66,8 +85,13 @@ export class FakeHealthCard {
 
   /** Returns a card with the same UID and files, and other keys. */
   createCounterfeit(): FakeHealthCard {
-    const keys = this.personalisation.keys.map(() => bytesToHex(generateBytes(16)))
-    return new FakeHealthCard({ ...this.personalisation, keys }, this.createNonce)
+    const keys = this.personalisation.keys.map(() =>
+      bytesToHex(generateBytes(16)),
+    )
+    return new FakeHealthCard(
+      { ...this.personalisation, keys },
+      this.createNonce,
+    )
   }
 
   /** Leaving the reader's field loses the selection, the session and uncommitted writes. */
@@ -77,18 +101,24 @@ export class FakeHealthCard {
   }
 
   transceive(command: string): string {
-    const [instructionClass, instruction = 0, , , bodyLength = 0, ...rest] = hexToBytes(command)
+    const [instructionClass, instruction = 0, , , bodyLength = 0, ...rest] =
+      hexToBytes(command)
     const body = Uint8Array.from(rest.slice(0, bodyLength))
     if (instructionClass === ISO_CLASS) return this.selectApplication(body)
     if (!this.isSelected) return this.abortSession(STATUS.permissionDenied)
-    if (instruction === INSTRUCTION.authenticate) return this.startAuthentication(body)
-    if (instruction === INSTRUCTION.proof) return this.finishAuthentication(body)
+    if (instruction === INSTRUCTION.authenticate)
+      return this.startAuthentication(body)
+    if (instruction === INSTRUCTION.proof)
+      return this.finishAuthentication(body)
     return this.runSecureCommand(instruction, body)
   }
 
   private selectApplication(dfName: Uint8Array): string {
     this.resetSession()
-    this.isSelected = equalBytes(dfName, hexToBytes(this.personalisation.dfName))
+    this.isSelected = equalBytes(
+      dfName,
+      hexToBytes(this.personalisation.dfName),
+    )
     return this.isSelected ? STATUS.selected : STATUS.applicationNotFound
   }
 
@@ -99,21 +129,30 @@ export class FakeHealthCard {
     const key = hexToBytes(hexKey)
     const rndB = this.createNonce(16)
     this.challenge = { key, rndB }
-    return formatResponse(createCipher(key).encrypt(rndB), STATUS.additionalFrame)
+    return formatResponse(
+      createCipher(key).encrypt(rndB),
+      STATUS.additionalFrame,
+    )
   }
 
   private finishAuthentication(ciphertext: Uint8Array): string {
-    if (!this.challenge || ciphertext.length !== 32) return this.abortSession(STATUS.illegalCommand)
+    if (!this.challenge || ciphertext.length !== 32)
+      return this.abortSession(STATUS.illegalCommand)
     const { key, rndB } = this.challenge
     this.challenge = null
     const plaintext = createCipher(key).decrypt(ciphertext)
-    if (!equalBytes(plaintext.slice(16), rotateLeft(rndB))) return STATUS.authenticationError
+    if (!equalBytes(plaintext.slice(16), rotateLeft(rndB)))
+      return STATUS.authenticationError
 
     const rndA = plaintext.slice(0, 16)
     const transactionIdentifier = this.createNonce(4)
     const capabilities = new Uint8Array(12)
     this.session = new FakeCardSession(key, rndA, rndB, transactionIdentifier)
-    const proof = concatBytes(transactionIdentifier, rotateLeft(rndA), capabilities)
+    const proof = concatBytes(
+      transactionIdentifier,
+      rotateLeft(rndA),
+      capabilities,
+    )
     return formatResponse(createCipher(key).encrypt(proof), STATUS.success)
   }
 
@@ -134,17 +173,23 @@ export class FakeHealthCard {
     if (!file) return this.abortSession(STATUS.fileNotFound)
     if (end > file.length) return this.abortSession(STATUS.boundaryError)
     if (instruction === INSTRUCTION.read) {
-      return formatResponse(session.buildResponse(file.slice(start, end)), STATUS.success)
+      return formatResponse(
+        session.buildResponse(file.slice(start, end)),
+        STATUS.success,
+      )
     }
 
-    const uncommittedFile = this.uncommittedFiles.get(fileNumber) ?? file.slice()
+    const uncommittedFile =
+      this.uncommittedFiles.get(fileNumber) ?? file.slice()
     uncommittedFile.set(session.decryptCommandData(payload.slice(7)), start)
     this.uncommittedFiles.set(fileNumber, uncommittedFile)
     return formatResponse(session.buildResponse(NO_DATA), STATUS.success)
   }
 
   private commitFiles(session: FakeCardSession): string {
-    this.uncommittedFiles.forEach((file, fileNumber) => this.files.set(fileNumber, file))
+    this.uncommittedFiles.forEach((file, fileNumber) =>
+      this.files.set(fileNumber, file),
+    )
     this.uncommittedFiles.clear()
     return formatResponse(session.buildResponse(NO_DATA), STATUS.success)
   }

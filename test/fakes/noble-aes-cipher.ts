@@ -5,6 +5,8 @@ import type { AesCipher } from '@src/adapters/aes-cipher'
 
 export const nobleAesCipher: AesCipher = {
   async decryptText(ciphertext, key, iv) {
-    return bytesToUtf8(cbc(hexToBytes(key), hexToBytes(iv)).decrypt(hexToBytes(ciphertext)))
+    return bytesToUtf8(
+      cbc(hexToBytes(key), hexToBytes(iv)).decrypt(hexToBytes(ciphertext)),
+    )
   },
 }

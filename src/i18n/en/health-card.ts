@@ -1,9 +1,9 @@
 export const healthCard = {
   title: 'Health card',
   name: 'Health card {{number}}',
-  wallet: 'Wallet',
   balance: 'Card balance',
-  faceLabel: 'Health card of {{name}}, ending in {{lastDigits}}. Balance {{balance}}',
+  faceLabel:
+    'Health card of {{name}}, ending in {{lastDigits}}. Balance {{balance}}',
   status: { linked: 'Linked', notLinked: 'Not linked', locked: 'Locked' },
   actions: {
     read: 'Tap card',
@@ -31,9 +31,11 @@ export const healthCard = {
     nfcOffTitle: 'NFC is off',
     nfcOff: 'Turn on NFC in Settings to tap your card.',
     noNfcTitle: 'This phone has no NFC',
-    noNfc: 'It cannot read the card. You can still add money with Transfer > Health card.',
+    noNfc:
+      'It cannot read the card. You can still add money with Transfer > Health card.',
     notUpdatedTitle: 'The card updates at its next tap',
-    notUpdated: 'It left the phone before its copy was updated. The result above is final.',
+    notUpdated:
+      'It left the phone before its copy was updated. The result above is final.',
   },
   tap: {
     prompt: 'Hold your health card to the phone',
@@ -42,7 +44,10 @@ export const healthCard = {
       title: 'Tap your card',
       message: 'Hold it flat against the back of the phone, near the top.',
     },
-    reading: { title: 'Reading the card', message: 'Keep it still for a moment.' },
+    reading: {
+      title: 'Reading the card',
+      message: 'Keep it still for a moment.',
+    },
     done: { title: 'Done', message: 'You can take the card away.' },
     removed: {
       title: 'Card removed too early',
@@ -50,11 +55,13 @@ export const healthCard = {
     },
     wrongCard: {
       title: 'This is a different card',
-      message: 'Nothing was changed. Check that you are holding the right Medivi health card.',
+      message:
+        'Nothing was changed. Check that you are holding the right Medivi health card.',
     },
     notVerified: {
       title: 'Card could not be verified',
-      message: 'Nothing was changed. Try again, and contact Medivi if it keeps happening.',
+      message:
+        'Nothing was changed. Try again, and contact Medivi if it keeps happening.',
     },
     timeout: {
       title: 'That took too long',
@@ -62,18 +69,28 @@ export const healthCard = {
     },
     unreachable: {
       title: 'No connection',
-      message: 'Nothing was changed. Check your Wi-Fi or mobile data, then try again.',
+      message:
+        'Nothing was changed. Check your Wi-Fi or mobile data, then try again.',
     },
-    disabled: { title: 'NFC is off', message: 'Turn on NFC in Settings, then try again.' },
-    unsupported: { title: 'This phone has no NFC', message: 'Use a phone that can read cards.' },
+    disabled: {
+      title: 'NFC is off',
+      message: 'Turn on NFC in Settings, then try again.',
+    },
+    unsupported: {
+      title: 'This phone has no NFC',
+      message: 'Use a phone that can read cards.',
+    },
   },
   details: {
     title: 'Card details',
-    verified: 'Card verified',
     holder: 'Holder',
     cardNo: 'Card number',
     link: 'Wallet',
-    linkState: { own: 'Linked to yours', other: 'Linked to another wallet', none: 'Not linked' },
+    linkState: {
+      own: 'Linked to yours',
+      other: 'Linked to another wallet',
+      none: 'Not linked',
+    },
     records: 'Recent records on the card',
     noRecords: 'No records yet',
     noRecordsHint: 'Load money onto the card to start using it.',
@@ -92,16 +109,20 @@ export const healthCard = {
     title: 'Unlink this card?',
     message:
       'The {{balance}} on it stays on the card. To link it again you need the card and its password.',
-    summary: 'Unlink {{card}}',
+    confirm: 'Unlink',
+    summary: 'Unlink health card {{number}}',
   },
   changePassword: {
     title: 'Change password',
     current: 'Enter the current card password',
     new: 'Choose a new password',
+    currentHint: 'Have your health card ready',
     newHint: '6 digits that others cannot guess',
     repeat: 'Enter the new password again',
     repeatHint: 'Then tap your card to save it',
     unchanged: 'The new password must differ from the current one',
+    unknownOutcome:
+      "We couldn't tell if the password changed. Try again, and if the old one is refused, use the new one.",
     mismatch: "The passwords don't match. Choose the new password again.",
     doneTitle: 'Password changed',
     done: 'Use the new password from now on.',
@@ -110,9 +131,8 @@ export const healthCard = {
     load: { title: 'Load card', submit: 'Load {{amount}}' },
     withdraw: { title: 'Withdraw to bank', submit: 'Withdraw {{amount}}' },
     toWallet: { title: 'Card to wallet', submit: 'Move {{amount}}' },
-    summary: '{{amount}} to {{name}}',
+    cardReady: 'Have your health card ready to tap',
     ownWallet: 'Your wallet',
-    footnote: 'Have your health card ready',
   },
   event: {
     load: 'Card load',
@@ -143,14 +163,15 @@ export const healthCard = {
   },
   limits: {
     title: 'Card limits',
-    remainingToday: 'Left to spend today',
-    usedToday: '{{used}} used of {{limit}}',
-    resetHint: 'The daily total restarts at 00:00, Vietnam time.',
     perTxLimit: 'Per transaction',
     dailyLimit: 'Per day',
-    maximum: 'Up to {{amount}}',
-    hint: 'Lower limits protect your money if the card is lost.',
+    usedToday: 'Used today',
+    change: {
+      perTxLimit: 'Change the transaction limit',
+      dailyLimit: 'Change the daily limit',
+    },
+    hint: 'Lower limits protect your money if the card is lost. The daily total restarts at 00:00, Vietnam time.',
     summary: '{{name}}: {{amount}}',
-    aboveMaximum: 'The highest limit is {{amount}}',
+    saved: 'Limit changed',
   },
 }

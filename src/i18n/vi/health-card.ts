@@ -3,10 +3,13 @@ import type { healthCard as english } from '../en/health-card'
 export const healthCard: typeof english = {
   title: 'Thẻ y tế',
   name: 'Thẻ y tế {{number}}',
-  wallet: 'Ví',
   balance: 'Số dư thẻ',
   faceLabel: 'Thẻ y tế của {{name}}, số cuối {{lastDigits}}. Số dư {{balance}}',
-  status: { linked: 'Đã liên kết', notLinked: 'Chưa liên kết', locked: 'Đã khóa' },
+  status: {
+    linked: 'Đã liên kết',
+    notLinked: 'Chưa liên kết',
+    locked: 'Đã khóa',
+  },
   actions: {
     read: 'Chạm thẻ',
     link: 'Liên kết thẻ',
@@ -33,14 +36,19 @@ export const healthCard: typeof english = {
     nfcOffTitle: 'NFC đang tắt',
     nfcOff: 'Bật NFC trong Cài đặt để chạm thẻ.',
     noNfcTitle: 'Điện thoại không có NFC',
-    noNfc: 'Máy không đọc được thẻ. Bạn vẫn có thể nạp thẻ qua Chuyển tiền > Thẻ y tế.',
+    noNfc:
+      'Máy không đọc được thẻ. Bạn vẫn có thể nạp thẻ qua Chuyển tiền > Thẻ y tế.',
     notUpdatedTitle: 'Thẻ sẽ cập nhật ở lần chạm sau',
-    notUpdated: 'Thẻ rời điện thoại trước khi kịp ghi số dư mới. Kết quả ở trên vẫn chính xác.',
+    notUpdated:
+      'Thẻ rời điện thoại trước khi kịp ghi số dư mới. Kết quả ở trên vẫn chính xác.',
   },
   tap: {
     prompt: 'Áp thẻ y tế vào điện thoại',
     retry: 'Thử lại',
-    waiting: { title: 'Chạm thẻ', message: 'Áp thẻ sát mặt sau điện thoại, gần phía trên.' },
+    waiting: {
+      title: 'Chạm thẻ',
+      message: 'Áp thẻ sát mặt sau điện thoại, gần phía trên.',
+    },
     reading: { title: 'Đang đọc thẻ', message: 'Vui lòng giữ yên thẻ.' },
     done: { title: 'Hoàn tất', message: 'Bạn có thể nhấc thẻ ra.' },
     removed: {
@@ -49,11 +57,13 @@ export const healthCard: typeof english = {
     },
     wrongCard: {
       title: 'Không đúng thẻ',
-      message: 'Chưa có gì thay đổi. Hãy kiểm tra bạn đang cầm đúng thẻ y tế Medivi.',
+      message:
+        'Chưa có gì thay đổi. Hãy kiểm tra bạn đang cầm đúng thẻ y tế Medivi.',
     },
     notVerified: {
       title: 'Không xác thực được thẻ',
-      message: 'Chưa có gì thay đổi. Hãy thử lại, nếu vẫn lỗi vui lòng liên hệ Medivi.',
+      message:
+        'Chưa có gì thay đổi. Hãy thử lại, nếu vẫn lỗi vui lòng liên hệ Medivi.',
     },
     timeout: {
       title: 'Đã hết thời gian chờ',
@@ -61,9 +71,13 @@ export const healthCard: typeof english = {
     },
     unreachable: {
       title: 'Không có kết nối',
-      message: 'Chưa có gì thay đổi. Kiểm tra Wi-Fi hoặc dữ liệu di động rồi thử lại.',
+      message:
+        'Chưa có gì thay đổi. Kiểm tra Wi-Fi hoặc dữ liệu di động rồi thử lại.',
     },
-    disabled: { title: 'NFC đang tắt', message: 'Bật NFC trong Cài đặt rồi thử lại.' },
+    disabled: {
+      title: 'NFC đang tắt',
+      message: 'Bật NFC trong Cài đặt rồi thử lại.',
+    },
     unsupported: {
       title: 'Điện thoại không có NFC',
       message: 'Vui lòng dùng điện thoại đọc được thẻ.',
@@ -71,11 +85,14 @@ export const healthCard: typeof english = {
   },
   details: {
     title: 'Thông tin thẻ',
-    verified: 'Thẻ đã xác thực',
     holder: 'Chủ thẻ',
     cardNo: 'Số thẻ',
     link: 'Ví',
-    linkState: { own: 'Đã liên kết ví của bạn', other: 'Đã liên kết ví khác', none: 'Chưa liên kết' },
+    linkState: {
+      own: 'Đã liên kết ví của bạn',
+      other: 'Đã liên kết ví khác',
+      none: 'Chưa liên kết',
+    },
     records: 'Giao dịch gần đây trên thẻ',
     noRecords: 'Chưa có giao dịch',
     noRecordsHint: 'Nạp tiền vào thẻ để bắt đầu sử dụng.',
@@ -92,17 +109,22 @@ export const healthCard: typeof english = {
   },
   unlink: {
     title: 'Hủy liên kết thẻ này?',
-    message: 'Số dư {{balance}} vẫn ở trong thẻ. Để liên kết lại, bạn cần thẻ và mật khẩu thẻ.',
-    summary: 'Hủy liên kết {{card}}',
+    message:
+      'Số dư {{balance}} vẫn ở trong thẻ. Để liên kết lại, bạn cần thẻ và mật khẩu thẻ.',
+    confirm: 'Hủy liên kết',
+    summary: 'Hủy liên kết thẻ y tế {{number}}',
   },
   changePassword: {
     title: 'Đổi mật khẩu',
     current: 'Nhập mật khẩu thẻ hiện tại',
     new: 'Chọn mật khẩu mới',
+    currentHint: 'Vui lòng cầm sẵn thẻ y tế',
     newHint: '6 chữ số mà người khác khó đoán',
     repeat: 'Nhập lại mật khẩu mới',
     repeatHint: 'Sau đó chạm thẻ để lưu',
     unchanged: 'Mật khẩu mới phải khác mật khẩu hiện tại',
+    unknownOutcome:
+      'Chưa rõ mật khẩu đã đổi hay chưa. Hãy thử lại; nếu mật khẩu cũ bị từ chối, hãy dùng mật khẩu mới.',
     mismatch: 'Mật khẩu không khớp. Vui lòng chọn lại mật khẩu mới.',
     doneTitle: 'Đổi mật khẩu thành công',
     done: 'Từ bây giờ hãy dùng mật khẩu mới.',
@@ -111,9 +133,8 @@ export const healthCard: typeof english = {
     load: { title: 'Nạp tiền vào thẻ', submit: 'Nạp {{amount}}' },
     withdraw: { title: 'Rút về ngân hàng', submit: 'Rút {{amount}}' },
     toWallet: { title: 'Chuyển từ thẻ về ví', submit: 'Chuyển {{amount}}' },
-    summary: '{{amount}} đến {{name}}',
+    cardReady: 'Vui lòng cầm sẵn thẻ y tế để chạm',
     ownWallet: 'Ví của bạn',
-    footnote: 'Vui lòng cầm sẵn thẻ y tế',
   },
   event: {
     load: 'Nạp tiền vào thẻ',
@@ -144,14 +165,15 @@ export const healthCard: typeof english = {
   },
   limits: {
     title: 'Hạn mức thẻ',
-    remainingToday: 'Còn được chi hôm nay',
-    usedToday: 'Đã dùng {{used}} trên {{limit}}',
-    resetHint: 'Hạn mức ngày được tính lại từ 00:00, giờ Việt Nam.',
     perTxLimit: 'Mỗi giao dịch',
     dailyLimit: 'Mỗi ngày',
-    maximum: 'Tối đa {{amount}}',
-    hint: 'Hạn mức thấp giúp bảo vệ tiền của bạn khi mất thẻ.',
+    usedToday: 'Đã dùng hôm nay',
+    change: {
+      perTxLimit: 'Đổi hạn mức mỗi giao dịch',
+      dailyLimit: 'Đổi hạn mức mỗi ngày',
+    },
+    hint: 'Hạn mức thấp giúp bảo vệ tiền của bạn khi mất thẻ. Hạn mức ngày được tính lại từ 00:00, giờ Việt Nam.',
     summary: '{{name}}: {{amount}}',
-    aboveMaximum: 'Hạn mức cao nhất là {{amount}}',
+    saved: 'Đã đổi hạn mức',
   },
 }

@@ -4,7 +4,8 @@ const IDENTITY_PAGE_COUNT = 4
 const FIELD_SEPARATOR = ';'
 const FILL_PATTERN = /\n+$/
 
-export type CardRecordType = 'load' | 'withdraw' | 'pay' | 'toWallet' | 'transferIn' | 'reversal'
+export type CardRecordType =
+  'load' | 'withdraw' | 'pay' | 'toWallet' | 'transferIn' | 'reversal'
 
 const RECORD_TYPES: Partial<Record<string, CardRecordType>> = {
   LD: 'load',
@@ -31,7 +32,8 @@ export interface CardContents {
 }
 
 function parseInteger(field: string | undefined): number {
-  if (!field || !/^-?\d+$/.test(field)) throw new Error(`Page field is not an integer: ${field}`)
+  if (!field || !/^-?\d+$/.test(field))
+    throw new Error(`Page field is not an integer: ${field}`)
   return Number(field)
 }
 
@@ -48,13 +50,13 @@ function parseRecord(text: string): CardRecord {
 
 /** `pages` is the decrypted text of the identity file's pages, then the statement file's. */
 export function parseCardPages(pages: string[]): CardContents {
-  const texts = pages.map((page) => page.replace(FILL_PATTERN, ''))
+  const texts = pages.map(page => page.replace(FILL_PATTERN, ''))
   const [cardNo = '', ...nameParts] = texts.slice(0, IDENTITY_PAGE_COUNT)
   const [summary = '', ...recordTexts] = texts.slice(IDENTITY_PAGE_COUNT)
   return {
     cardNo,
     holderName: nameParts.join(''),
     balance: parseInteger(summary.split(FIELD_SEPARATOR)[1]),
-    records: recordTexts.filter((text) => text !== '').map(parseRecord),
+    records: recordTexts.filter(text => text !== '').map(parseRecord),
   }
 }

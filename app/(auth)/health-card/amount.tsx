@@ -1,0 +1,38 @@
+import { Redirect, useLocalSearchParams, useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { useCardMovementParties } from '@src/hooks/use-card-movement-parties'
+import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
+import { AmountScreen } from '@src/screens/money/amount-screen'
+import {
+  type CardMovement,
+  useHealthCardFlow,
+} from '@src/state/health-card-flow'
+
+export default function CardAmountRoute() {
+  const { t } = useTranslation('healthCard')
+  const router = useRouter()
+  const { operation } = useLocalSearchParams<{ operation?: string }>()
+  const { draft, setDraft } = useHealthCardFlow()
+  const blockedReason = useMoneyBlockedReason()
+  // A withdrawal has no parameter: its previous step put the bank account in the draft.
+  const movement: CardMovement | undefined =
+    operation === 'load' || operation === 'toWallet' ? { operation } : draft
+  const parties = useCardMovementParties(movement)
+  if (!movement || !parties) return <Redirect href="/card" />
+
+  return (
+    <AmountScreen
+      title={t(`movement.${movement.operation}.title`)}
+      payee={parties.payee}
+      limits={parties.source.limits}
+      initialAmount={draft?.amount}
+      blockedReason={blockedReason ?? parties.source.unavailableReason}
+      onSubmit={({ amount }) => {
+        setDraft({ ...movement, amount })
+        router.push('/health-card/review')
+      }}
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,23 @@
+import { Redirect, useRouter } from 'expo-router'
+
+import { useHealthCard } from '@src/hooks/use-health-card'
+import { CardDetailsScreen } from '@src/screens/health-card/card-details-screen'
+import { useHealthCardFlow } from '@src/state/health-card-flow'
+
+export default function CardDetailsRoute() {
+  const router = useRouter()
+  const { tappedCard } = useHealthCardFlow()
+  const linkedCard = useHealthCard().data
+  if (!tappedCard) return <Redirect href="/card" />
+
+  const canLink = tappedCard.linkState === 'none' && !linkedCard
+  return (
+    <CardDetailsScreen
+      {...tappedCard}
+      onLink={canLink ? () => router.push('/health-card/link') : undefined}
+      onLoad={() => router.push('/health-card/amount?operation=load')}
+      onChangePassword={() => router.push('/health-card/change-password')}
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,31 @@
+import { useRouter } from 'expo-router'
+
+import { useAction } from '@src/hooks/use-action'
+import { useBankAccountForm } from '@src/hooks/use-bank-account-form'
+import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
+import { WithdrawalAccountScreen } from '@src/screens/health-card/withdrawal-account-screen'
+import { useHealthCardFlow } from '@src/state/health-card-flow'
+
+export default function CardWithdrawalRoute() {
+  const router = useRouter()
+  const { draft, setDraft } = useHealthCardFlow()
+  const form = useBankAccountForm()
+  const blockedReason = useMoneyBlockedReason()
+
+  const submission = useAction(async () => {
+    const bankAccount = await form.verify()
+    if (!bankAccount) return
+    setDraft({ operation: 'withdraw', bankAccount, amount: draft?.amount ?? 0 })
+    router.push('/health-card/amount')
+  })
+
+  return (
+    <WithdrawalAccountScreen
+      fieldsProps={form.fieldsProps}
+      isSubmitting={submission.isRunning}
+      blockedReason={blockedReason}
+      onSubmit={submission.run}
+      onBack={router.back}
+    />
+  )
+}

@@ -1,0 +1,144 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
+import Link from 'lucide-react-native/icons/link'
+import Nfc from 'lucide-react-native/icons/nfc'
+import Pill from 'lucide-react-native/icons/pill'
+import ReceiptText from 'lucide-react-native/icons/receipt-text'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { HealthCard } from '@src/api/health-cards'
+import { Badge } from '@src/components/badge'
+import { Button } from '@src/components/button'
+import { TabTitle } from '@src/components/header'
+import { BlankCardFace } from '@src/components/health-card/card-face'
+import { NfcNotice } from '@src/components/health-card/card-notices'
+import {
+  type CardActionsProps,
+  LinkedCard,
+} from '@src/components/health-card/linked-card'
+import { IconCircle } from '@src/components/icon'
+import { ListRow } from '@src/components/list-row'
+import { Footnote } from '@src/components/message'
+import { Notice } from '@src/components/notice'
+import { QueryContent } from '@src/components/query-content'
+import type { QueryState } from '@src/components/query-state'
+import { Screen } from '@src/components/screen'
+import { Section } from '@src/components/section'
+import { ListSkeleton, Skeleton, SkeletonGroup } from '@src/components/skeleton'
+import type { NfcState } from '@src/hooks/use-nfc-availability'
+
+const BENEFITS = [
+  { key: 'pay', icon: Pill },
+  { key: 'move', icon: ArrowLeftRight },
+  { key: 'history', icon: ReceiptText },
+] as const
+
+interface CardTabScreenProps extends CardActionsProps {
+  query: QueryState<HealthCard | null>
+  /** The refusal of the last action. */
+  errorMessage?: string
+}
+
+export function CardTabScreen({
+  query,
+  errorMessage,
+  ...actionProps
+}: CardTabScreenProps) {
+  const { t } = useTranslation('healthCard')
+  const { nfc } = actionProps
+  const canLink = query.data === null && nfc.availability !== 'unsupported'
+  return (
+    <Screen
+      isTab
+      header={
+        <TabTitle
+          title={t('title')}
+          trailing={<LinkStatusBadge card={query.data} />}
+        />
+      }
+      footer={canLink && <LinkActions {...actionProps} />}
+      onRefresh={query.refresh}
+    >
+      {errorMessage !== undefined && (
+        <Notice fill="error" message={errorMessage} />
+      )}
+      <QueryContent query={query} skeleton={<CardSkeleton />}>
+        {card =>
+          card ? (
+            <LinkedCard card={card} {...actionProps} />
+          ) : (
+            <Introduction nfc={nfc} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  )
+}
+
+function LinkStatusBadge({ card }: { card: HealthCard | null | undefined }) {
+  const { t } = useTranslation('healthCard')
+  if (card === undefined) return null
+  if (card === null) return <Badge label={t('status.notLinked')} />
+  if (card.status === 'locked')
+    return <Badge fill="error" label={t('status.locked')} />
+  return <Badge fill="success" label={t('status.linked')} />
+}
+
+function Introduction({ nfc }: { nfc: NfcState }) {
+  const { t } = useTranslation('healthCard')
+  return (
+    <>
+      <BlankCardFace />
+      <NfcNotice {...nfc} />
+      <Section title={t('unlinked.title')}>
+        {BENEFITS.map(({ key, icon }) => (
+          <ListRow
+            key={key}
+            title={t(`unlinked.${key}`)}
+            leading={<IconCircle icon={icon} />}
+          />
+        ))}
+      </Section>
+    </>
+  )
+}
+
+function LinkActions({ nfc, blockedReason, onAction }: CardActionsProps) {
+  const { t } = useTranslation('healthCard')
+  const isDisabled =
+    blockedReason !== undefined || nfc.availability !== 'enabled'
+  return (
+    <>
+      <Footnote message={blockedReason} />
+      <Button
+        variant="secondary"
+        icon={Nfc}
+        label={t('actions.read')}
+        isDisabled={isDisabled}
+        onPress={() => onAction('read')}
+      />
+      <Button
+        icon={Link}
+        label={t('actions.link')}
+        isDisabled={isDisabled}
+        onPress={() => onAction('link')}
+      />
+    </>
+  )
+}
+
+function CardSkeleton() {
+  return (
+    <>
+      <SkeletonGroup className="gap-4">
+        <Skeleton className="h-[208px] rounded-[16px]" />
+        <View className="flex-row justify-around">
+          {Array.from({ length: 4 }, (_, index) => (
+            <Skeleton key={index} className="h-[52px] w-[52px] rounded-full" />
+          ))}
+        </View>
+      </SkeletonGroup>
+      <ListSkeleton rowCount={4} />
+    </>
+  )
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next'
+
+import {
+  BankAccountFields,
+  type BankAccountFieldsProps,
+} from '@src/components/banks/bank-account-fields'
+import { Button } from '@src/components/button'
+import { Footnote } from '@src/components/message'
+import { Screen } from '@src/components/screen'
+
+interface WithdrawalAccountScreenProps {
+  fieldsProps: BankAccountFieldsProps
+  isSubmitting: boolean
+  blockedReason: string | undefined
+  onSubmit: () => void
+  onBack: () => void
+}
+
+export function WithdrawalAccountScreen({
+  fieldsProps,
+  isSubmitting,
+  blockedReason,
+  onSubmit,
+  onBack,
+}: WithdrawalAccountScreenProps) {
+  const { t } = useTranslation(['healthCard', 'common'])
+  const footer = (
+    <>
+      <Footnote message={blockedReason} />
+      <Button
+        label={t('common:next')}
+        isLoading={isSubmitting}
+        isDisabled={blockedReason !== undefined}
+        onPress={onSubmit}
+      />
+    </>
+  )
+  return (
+    <Screen
+      title={t('movement.withdraw.title')}
+      footer={footer}
+      onBack={onBack}
+    >
+      <BankAccountFields {...fieldsProps} />
+    </Screen>
+  )
+}
