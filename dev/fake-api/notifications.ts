@@ -10,7 +10,7 @@ export function buildNotification(
     id: '3d7b9a40-6c2e-4f18-b5d3-0a1c2e4f6a11',
     category: 'wallet',
     title: 'Payment successful',
-    body: '186,000 ₫ to Nhà thuốc Hồng Phúc. Reference 7K4M-92QD.',
+    body: '186,000 ₫ to Nhà thuốc Hồng Phúc.\nReference: 7K4M-92QD',
     transactionId: buildTransaction().id,
     transactionType: 'pay',
     pharmacyId: null,

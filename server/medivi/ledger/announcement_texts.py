@@ -32,15 +32,37 @@ _RECEIVED_AT_PHARMACY = LocalizedText(
 )
 _INTO_WALLET = LocalizedText(en="{amount:money} to your wallet.", vi="{amount:money} vào ví.")
 
+_LATE_CHARGE_TITLE = LocalizedText(
+    en="Card charge moved to your wallet", vi="Tiền trừ từ thẻ đã vào ví"
+)
+_LATE_CHARGE = LocalizedText(
+    en="Your bank charged {amount:money} after transaction {note} had failed. "
+    "We added that money to your wallet.",
+    vi="Ngân hàng đã trừ {amount:money} sau khi giao dịch {note} thất bại. "
+    "Chúng tôi đã cộng số tiền này vào ví của bạn.",
+)
+
 _RETURNED = LocalizedText(en="The money was returned.", vi="Tiền đã được hoàn lại.")
 _RETURNED_TO_WALLET = LocalizedText(
     en="The money was returned to your wallet.", vi="Tiền đã được hoàn vào ví của bạn."
 )
 _DEDUCTED = LocalizedText(en="This amount was deducted.", vi="Số tiền này đã được trừ lại.")
-_REFERENCE = LocalizedText(en="Reference {reference}.", vi="Mã giao dịch {reference}.")
+_REFERENCE = LocalizedText(en="Reference: {reference}", vi="Mã giao dịch: {reference}")
+
+
+def _is_late_card_charge(transaction: Transaction) -> bool:
+    """A bank card top-up that nobody initiated. Its note is the failed transaction's reference."""
+    return (
+        transaction.type is TransactionType.TOPUP
+        and transaction.source is SourceType.BANK_CARD
+        and transaction.status is TransactionStatus.SUCCESS
+        and transaction.initiator_account_id is None
+    )
 
 
 def _get_title(transaction: Transaction, direction: Direction, language: Language) -> str:
+    if _is_late_card_charge(transaction):
+        return _LATE_CHARGE_TITLE.render(language)
     is_received = direction is Direction.IN and transaction.status is TransactionStatus.SUCCESS
     if is_received and transaction.type in _RECEIVED_TITLES:
         return _RECEIVED_TITLES[transaction.type].render(language)
@@ -49,6 +71,8 @@ def _get_title(transaction: Transaction, direction: Direction, language: Languag
 
 
 def _get_summary(transaction: Transaction, direction: Direction) -> LocalizedText:
+    if _is_late_card_charge(transaction):
+        return _LATE_CHARGE
     if transaction.type in (TransactionType.TOPUP, TransactionType.CARD_TO_WALLET):
         return _INTO_WALLET
     if direction is Direction.OUT:
@@ -69,16 +93,13 @@ def _get_consequence(transaction: Transaction, direction: Direction) -> Localize
 def get_announcement_text(
     transaction: Transaction, direction: Direction, language: Language
 ) -> tuple[str, str]:
-    sentences = [
-        _get_summary(transaction, direction),
-        _get_consequence(transaction, direction),
-        _REFERENCE,
-    ]
+    sentences = [_get_summary(transaction, direction), _get_consequence(transaction, direction)]
     values = {
         "amount": transaction.amount,
+        "note": transaction.note,
         "payer": transaction.source_name,
         "recipient": transaction.dest_name,
-        "reference": transaction.reference,
     }
-    body = " ".join(sentence.render(language, **values) for sentence in sentences if sentence)
+    summary = " ".join(sentence.render(language, **values) for sentence in sentences if sentence)
+    body = f"{summary}\n{_REFERENCE.render(language, reference=transaction.reference)}"
     return _get_title(transaction, direction, language), body

@@ -9,7 +9,7 @@ from medivi.auth.models import User
 from medivi.context import Context
 from medivi.database import get_table
 from medivi.ledger.announcement_texts import get_announcement_text
-from medivi.ledger.enums import DestinationType, SourceType
+from medivi.ledger.enums import DestinationType, SourceType, TransactionType
 from medivi.ledger.models import Transaction, account_members
 from medivi.ledger.statement_rows import get_direction
 from medivi.notifications.models import NotificationCategory
@@ -32,7 +32,8 @@ def _get_category(transaction: Transaction, account_id: int) -> NotificationCate
     is_card_recipient = (
         transaction.dest_type is DestinationType.CARD and account_id == transaction.dest_account_id
     )
-    if transaction.source is SourceType.CARD or is_card_recipient:
+    is_card_load = transaction.type is TransactionType.CARD_LOAD
+    if transaction.source is SourceType.CARD or is_card_load or is_card_recipient:
         return NotificationCategory.CARD
     return NotificationCategory.WALLET
 
