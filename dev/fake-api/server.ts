@@ -5,6 +5,7 @@ import { contentHandlers } from './content'
 import { coreHandlers } from './core'
 import { createNearbyHandlers } from './nearby'
 import { createNotificationHandlers } from './notifications'
+import { pharmacyHandlers } from './pharmacy'
 import { tokenHandlers } from './token'
 import { transferHandlers } from './transfer'
 
@@ -15,6 +16,7 @@ export const fakeApi = setupServer(
   ...coreHandlers,
   ...createNearbyHandlers(),
   ...createNotificationHandlers(),
+  ...pharmacyHandlers,
   ...tokenHandlers,
   ...transferHandlers,
 )
