@@ -2,6 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { buildTransaction } from '@dev/fake-api/core'
 import { http, replyWithError } from '@dev/fake-api/http'
+import {
+  buildNotification,
+  createNotificationHandlers,
+} from '@dev/fake-api/notifications'
+import { buildStaffPharmacy, replyWithPharmacies } from '@dev/fake-api/pharmacy'
 import { fakeApi } from '@dev/fake-api/server'
 import { useBalanceVisibilityStore } from '@src/state/balance-visibility-store'
 import { createFakeAdapters } from '@test/fakes/adapters'
@@ -102,4 +107,41 @@ test('a balance that fails to load is not shown as zero, and Retry loads it', as
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }))
 
   expect(await screen.findByText('90,000 ₫')).toBeOnTheScreen()
+})
+
+test('the bell announces the unread count', async () => {
+  fakeApi.use(
+    ...createNotificationHandlers([buildNotification({ read: false })]),
+  )
+
+  await renderApp('/')
+
+  expect(
+    await screen.findByRole('button', { name: 'Notifications, 1 unread' }),
+  ).toBeOnTheScreen()
+})
+
+test('a payment by health card names its source', async () => {
+  serveTransactions([buildTransaction({ source: 'card' })])
+
+  await renderApp('/')
+
+  expect(await screen.findByText(/^Paid by health card/)).toBeOnTheScreen()
+})
+
+test('pharmacy staff have a Pharmacy tab', async () => {
+  fakeApi.use(replyWithPharmacies(buildStaffPharmacy()))
+
+  await renderApp('/')
+
+  expect(await screen.findByRole('tab', { name: 'Pharmacy' })).toBeOnTheScreen()
+})
+
+test('a customer has no Pharmacy tab', async () => {
+  fakeApi.use(replyWithPharmacies())
+
+  await renderApp('/')
+
+  await screen.findByText('No transactions yet')
+  expect(screen.queryByRole('tab', { name: 'Pharmacy' })).not.toBeOnTheScreen()
 })
