@@ -1,6 +1,7 @@
 import { Redirect, useRouter } from 'expo-router'
 import { useEffect, useState } from 'react'
 
+import { PendingCheckout } from '@src/components/bank-cards/pending-checkout'
 import { useSubmissionResult } from '@src/hooks/use-submission-result'
 import { ResultScreen } from '@src/screens/money/result-screen'
 import { useDeferredSubmissionStore } from '@src/state/unresolved-submission'
@@ -20,5 +21,6 @@ export default function PaymentResultRoute() {
     [],
   )
 
-  return resultProps ? <ResultScreen {...resultProps} /> : <Redirect href="/" />
+  if (!resultProps) return <Redirect href="/" />
+return <ResultScreen {...resultProps}>{resultProps.transaction && <PendingCheckout transaction={resultProps.transaction} />}</ResultScreen>
 }

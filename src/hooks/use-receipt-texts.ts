@@ -5,10 +5,10 @@ import { useFormatters } from '@src/hooks/use-formatters'
 import { useTransactionLabels } from '@src/hooks/use-transaction-labels'
 
 const TITLE_KINDS: Partial<
-  Record<Transaction['type'], 'payment' | 'transfer'>
+  Record<Transaction['type'], 'payment' | 'transfer' | 'topUp'>
 > = {
   pay: 'payment',
-  transfer: 'transfer',
+  transfer: 'transfer', topup: 'topUp',
 }
 
 /** What the result screen and the shared receipt both say. It leaves out the balance, which is private. */
@@ -24,9 +24,7 @@ export function useReceiptTexts() {
         ? t('transactions:accounts.wallet')
         : getSourceLabel(transaction)
     return {
-      title: t(
-        `result.${transaction.status}.${TITLE_KINDS[transaction.type] ?? 'other'}`,
-      ),
+      title: transaction.failureReason === 'cancelled' ? t('result.abandoned') : t(`result.${transaction.status}.${TITLE_KINDS[transaction.type] ?? 'other'}`),
       counterparty: t(isOutgoing ? 'result.to' : 'result.from', {
         name: getTitle(transaction),
       }),

@@ -63,23 +63,28 @@ export const pay = {
     success: {
       payment: 'Payment successful',
       transfer: 'Transfer successful',
+      topUp: 'Top-up successful',
       other: 'Transaction successful',
     },
     pending: {
       payment: 'Payment pending',
       transfer: 'Transfer pending',
+      topUp: 'Top-up pending',
       other: 'Transaction pending',
     },
     failed: {
       payment: 'Payment failed',
       transfer: 'Transfer failed',
+      topUp: 'Top-up failed',
       other: 'Transaction failed',
     },
     reversed: {
       payment: 'Payment reversed',
       transfer: 'Transfer reversed',
+      topUp: 'Top-up reversed',
       other: 'Transaction reversed',
     },
+    abandoned: 'Payment cancelled',
     to: 'to {{name}}',
     from: 'from {{name}}',
     pendingHint:

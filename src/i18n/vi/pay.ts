@@ -65,23 +65,28 @@ export const pay: typeof english = {
     success: {
       payment: 'Thanh toán thành công',
       transfer: 'Chuyển tiền thành công',
+      topUp: 'Nạp tiền thành công',
       other: 'Giao dịch thành công',
     },
     pending: {
       payment: 'Thanh toán đang xử lý',
       transfer: 'Chuyển tiền đang xử lý',
+      topUp: 'Nạp tiền đang xử lý',
       other: 'Giao dịch đang xử lý',
     },
     failed: {
       payment: 'Thanh toán không thành công',
       transfer: 'Chuyển tiền không thành công',
+      topUp: 'Nạp tiền không thành công',
       other: 'Giao dịch không thành công',
     },
     reversed: {
       payment: 'Thanh toán đã hoàn trả',
       transfer: 'Chuyển tiền đã hoàn trả',
+      topUp: 'Nạp tiền đã hoàn trả',
       other: 'Giao dịch đã hoàn trả',
     },
+    abandoned: 'Đã hủy thanh toán',
     to: 'đến {{name}}',
     from: 'từ {{name}}',
     pendingHint:

@@ -150,9 +150,9 @@ function ResultActions({
       </>
     )
   }
-  return (
-    <>
-      {transaction?.status === 'pending' && (
+  // The main action is then the one that reopens the payment page.
+const isAwaitingCheckout = transaction?.status === 'pending' && transaction.source === 'bankCard'
+return ( <> {transaction?.status === 'pending' && (
         <Footnote message={t('result.pendingHint')} />
       )}
       {transaction?.status === 'success' && (
@@ -163,7 +163,7 @@ function ResultActions({
           onPress={() => onShare(transaction)}
         />
       )}
-      <Button label={t('common:done')} onPress={onDone} />
+      <Button variant={isAwaitingCheckout ? 'secondary' : 'primary'} label={t('common:done')} onPress={onDone} />
     </>
   )
 }

@@ -1,0 +1,60 @@
+import { createCustomer, readSmsCode, TEST_PIN } from '@test/e2e/support/backend'
+
+import { expect, test } from './fixtures'
+
+const NEW_PIN = '705146'
+
+test('first setup', async ({ app, page, t, capture }) => {
+  await app.signIn(await createCustomer({ hasToken: false }), '/token')
+  await expect(app.getButton(t('token:intro.first.action'))).toBeVisible()
+  await capture('intro', { isMain: true })
+
+  await app.tap(t('token:intro.first.action'))
+  await expect(page.getByLabel(t('token:setup.nameLabel'), { exact: true })).not.toBeEmpty()
+  await capture('full-name')
+
+  await app.tap(t('common:continue'))
+  await app.typeDigits('482')
+  await capture('new-pin', { isMain: true })
+  await app.typeDigits(`913${NEW_PIN}`)
+  await capture('pin-mismatch')
+
+  await app.typeDigits(TEST_PIN + TEST_PIN)
+  await expect(app.getText(t('token:setup.doneTitle'))).toBeVisible()
+  await capture('done')
+
+  await app.tap(t('common:continue'))
+  await expect(app.getText(t('token:code.label'))).toBeVisible()
+  await capture('code', { isMain: true })
+})
+
+test('new phone and forgotten PIN', async ({ app, page, t, capture }) => {
+  const customer = await createCustomer()
+  customer.token = undefined
+  await app.signIn(customer, '/token')
+  await expect(app.getButton(t('token:intro.move.action'))).toBeVisible()
+  await capture('intro-other-phone')
+
+  await app.tap(t('token:sheet.forgotPin'))
+  await capture('reset')
+  await app.tap(t('token:reset.sendCode'))
+  const codeField = page.getByLabel(t('signIn:codeLabel'), { exact: true })
+  await codeField.fill('55')
+  await capture('reset-code')
+
+  await codeField.fill(await readSmsCode(customer.phone))
+  await app.typeDigits(NEW_PIN + NEW_PIN)
+  await app.tap(t('common:continue'))
+  await expect(app.getText(t('token:code.label'))).toBeVisible()
+  await capture('code-restricted')
+})
+
+test('locked', async ({ app, t, capture }) => {
+  await app.signIn(await createCustomer(), '/token')
+  await app.tap(new RegExp(t('token:actions.changePin')))
+  await capture('current-pin')
+
+  await app.typeDigits(NEW_PIN.repeat(7))
+  await expect(app.getText(t('token:locked.title'))).toBeVisible()
+  await capture('locked')
+})
