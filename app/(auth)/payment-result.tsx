@@ -22,5 +22,11 @@ export default function PaymentResultRoute() {
   )
 
   if (!resultProps) return <Redirect href="/" />
-return <ResultScreen {...resultProps}>{resultProps.transaction && <PendingCheckout transaction={resultProps.transaction} />}</ResultScreen>
+  return (
+    <ResultScreen {...resultProps}>
+      {resultProps.transaction && (
+        <PendingCheckout transaction={resultProps.transaction} />
+      )}
+    </ResultScreen>
+  )
 }

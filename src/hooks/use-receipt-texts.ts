@@ -8,7 +8,8 @@ const TITLE_KINDS: Partial<
   Record<Transaction['type'], 'payment' | 'transfer' | 'topUp'>
 > = {
   pay: 'payment',
-  transfer: 'transfer', topup: 'topUp',
+  transfer: 'transfer',
+  topup: 'topUp',
 }
 
 /** What the result screen and the shared receipt both say. It leaves out the balance, which is private. */
@@ -24,7 +25,12 @@ export function useReceiptTexts() {
         ? t('transactions:accounts.wallet')
         : getSourceLabel(transaction)
     return {
-      title: transaction.failureReason === 'cancelled' ? t('result.abandoned') : t(`result.${transaction.status}.${TITLE_KINDS[transaction.type] ?? 'other'}`),
+      title:
+        transaction.failureReason === 'cancelled'
+          ? t('result.abandoned')
+          : t(
+              `result.${transaction.status}.${TITLE_KINDS[transaction.type] ?? 'other'}`,
+            ),
       counterparty: t(isOutgoing ? 'result.to' : 'result.from', {
         name: getTitle(transaction),
       }),

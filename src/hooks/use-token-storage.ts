@@ -18,10 +18,10 @@ export function useTokenStorage() {
   const { t } = useTranslation('token')
 
   return useMemo(() => {
-    const credentialKey = `token:${userId}`
-    const pinKey = `token-pin:${userId}`
+    const credentialKey = `token-credential.${userId}`
+    const pinKey = `token-pin.${userId}`
     // Reading `pinKey` prompts the user, so its presence is recorded separately.
-    const hasPinKey = `token-has-pin:${userId}`
+    const hasPinKey = `token-has-pin.${userId}`
 
     return {
       async loadCredential(): Promise<TokenCredential | null> {

@@ -13,20 +13,28 @@ import { API_URL } from './support/stack'
 const PAY_BUTTON = /^Pay 186,000/
 const WRONG_PIN = '730518'
 
-async function openReview(app: AppDriver, options: Parameters<typeof createCustomer>[0] = {}) {
+async function openReview(
+  app: AppDriver,
+  options: Parameters<typeof createCustomer>[0] = {},
+) {
   const customer = await createCustomer({ balance: 500_000, ...options })
   await app.signIn(customer, '/pay')
   await app.scanCode(FIXED_AMOUNT_CODE)
   return customer
 }
 
-test('acceptance 3: five wrong PINs lock the token for 30 minutes and create no transaction', async ({ app, page }) => {
+test('acceptance 3: five wrong PINs lock the token for 30 minutes and create no transaction', async ({
+  app,
+  page,
+}) => {
   const customer = await openReview(app)
   await app.tap(PAY_BUTTON)
 
   for (const remainingCount of [4, 3, 2, 1]) {
     await app.typePin(WRONG_PIN)
-    await expect(app.getText(new RegExp(`${remainingCount} attempts? left`))).toBeVisible()
+    await expect(
+      app.getText(new RegExp(`${remainingCount} attempts? left`)),
+    ).toBeVisible()
   }
   await app.typePin(WRONG_PIN)
 
@@ -36,7 +44,9 @@ test('acceptance 3: five wrong PINs lock the token for 30 minutes and create no 
   expect(await customer.getBalance()).toBe(500_000)
 })
 
-test('acceptance 9: a QR code with an unrelated URL shows "Unsupported code"', async ({ app }) => {
+test('acceptance 9: a QR code with an unrelated URL shows "Unsupported code"', async ({
+  app,
+}) => {
   await app.signIn(await createCustomer(), '/pay')
 
   await app.scanCode('https://example.com/menu')
@@ -44,7 +54,10 @@ test('acceptance 9: a QR code with an unrelated URL shows "Unsupported code"', a
   await expect(app.getText('Unsupported code')).toBeVisible()
 })
 
-test('from Home, a code with an amount takes two taps, the PIN and two blocking requests', async ({ app, page }) => {
+test('from Home, a code with an amount takes two taps, the PIN and two blocking requests', async ({
+  app,
+  page,
+}) => {
   const customer = await createCustomer({ balance: 500_000 })
   await app.signIn(customer)
   await expect(app.getText(/^500,000/)).toBeVisible()
@@ -66,7 +79,10 @@ test('from Home, a code with an amount takes two taps, the PIN and two blocking 
   expect(await customer.getBalance()).toBe(314_000)
 })
 
-test('with the camera denied, a typed code and amount are paid and appear on Home', async ({ app, page }) => {
+test('with the camera denied, a typed code and amount are paid and appear on Home', async ({
+  app,
+  page,
+}) => {
   await app.setDevice({ isCameraAllowed: false })
   await app.signIn(await createCustomer({ balance: 500_000 }), '/pay')
 
@@ -97,7 +113,9 @@ test('a VietQR code of two branches pays the chosen one', async ({ app }) => {
   expect(await listPayments(customer)).toMatchObject([{ destRef: '10000016' }])
 })
 
-test('paying the same amount again is warned about, and succeeds at once', async ({ app }) => {
+test('paying the same amount again is warned about, and succeeds at once', async ({
+  app,
+}) => {
   const customer = await openReview(app)
   await app.tap(PAY_BUTTON)
   await app.typePin()
@@ -113,7 +131,10 @@ test('paying the same amount again is warned about, and succeeds at once', async
   expect(await listPayments(customer)).toHaveLength(2)
 })
 
-test('a lost response ends in one payment and its receipt', async ({ app, page }) => {
+test('a lost response ends in one payment and its receipt', async ({
+  app,
+  page,
+}) => {
   const customer = await openReview(app)
   await dropPaymentResponse(page)
 
@@ -126,7 +147,10 @@ test('a lost response ends in one payment and its receipt', async ({ app, page }
   await expect(app.getText(payments[0].reference)).toBeVisible()
 })
 
-test('a request that arrives after the app reported "not paid" posts nothing', async ({ app, page }) => {
+test('a request that arrives after the app reported "not paid" posts nothing', async ({
+  app,
+  page,
+}) => {
   const customer = await openReview(app)
   await page.route(PAYMENTS_URL, route => route.abort())
   const requestPromise = page.waitForRequest(PAYMENTS_URL)
@@ -136,11 +160,16 @@ test('a request that arrives after the app reported "not paid" posts nothing', a
 
   const lateResponse = await page.request.fetch(await requestPromise)
 
-  expect(await lateResponse.json()).toMatchObject({ code: 'idempotency_key_cancelled' })
+  expect(await lateResponse.json()).toMatchObject({
+    code: 'idempotency_key_cancelled',
+  })
   expect(await listPayments(customer)).toEqual([])
 })
 
-test('a restart while waiting ends in one payment and its receipt', async ({ app, page }) => {
+test('a restart while waiting ends in one payment and its receipt', async ({
+  app,
+  page,
+}) => {
   const customer = await openReview(app)
   await page.route(PAYMENTS_URL, route => route.fetch())
   await app.tap(PAY_BUTTON)
@@ -153,7 +182,10 @@ test('a restart while waiting ends in one payment and its receipt', async ({ app
   expect(await listPayments(customer)).toHaveLength(1)
 })
 
-test('a token set up in the middle of a payment returns to the same draft', async ({ app, page }) => {
+test('a token set up in the middle of a payment returns to the same draft', async ({
+  app,
+  page,
+}) => {
   const customer = await openReview(app, { hasToken: false })
 
   await app.tap(PAY_BUTTON)
@@ -167,16 +199,23 @@ test('a token set up in the middle of a payment returns to the same draft', asyn
   await app.typePin()
 
   await expect(app.getText('Payment successful')).toBeVisible()
-  expect(await listPayments(customer)).toMatchObject([{ amount: 186_000, note: 'Don thuoc 1042' }])
+  expect(await listPayments(customer)).toMatchObject([
+    { amount: 186_000, note: 'Don thuoc 1042' },
+  ])
   expect(await customer.get('/me')).toMatchObject({ fullName: 'Đỗ Văn Khánh' })
 })
 
 test('a rooted phone cannot pay, even from a payment link', async ({ app }) => {
   await app.setDevice({ isRooted: true })
 
-  await app.signIn(await createCustomer({ balance: 500_000 }), `/pay?payload=${encodeURIComponent(FIXED_AMOUNT_CODE)}`)
+  await app.signIn(
+    await createCustomer({ balance: 500_000 }),
+    `/pay?payload=${encodeURIComponent(FIXED_AMOUNT_CODE)}`,
+  )
   await app.tap('I understand')
 
-  await expect(app.getText('Payments are blocked on a rooted or jailbroken phone.')).toBeVisible()
+  await expect(
+    app.getText('Payments are blocked on a rooted or jailbroken phone.'),
+  ).toBeVisible()
   await expect(app.getButton(PAY_BUTTON)).toHaveCount(0)
 })

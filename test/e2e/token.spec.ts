@@ -16,8 +16,14 @@ test('the server accepts the code on the Token screen', async ({ app }) => {
 
   const displayedCode = await app.getText(/^\d{3}\s\d{3}$/).innerText()
 
-  const confirmation = { deviceId: customer.token?.deviceId, pin: TEST_PIN, totpCode: displayedCode.replace(/\s/, '') }
-  await expect(customer.post('/token-devices/verify', { confirmation })).resolves.toBe('')
+  const confirmation = {
+    deviceId: customer.token?.deviceId,
+    pin: TEST_PIN,
+    totpCode: displayedCode.replace(/\s/, ''),
+  }
+  await expect(
+    customer.post('/token-devices/verify', { confirmation }),
+  ).resolves.toBe('')
 })
 
 test('a changed PIN confirms the next payment', async ({ app, page }) => {
@@ -33,7 +39,9 @@ test('a changed PIN confirms the next payment', async ({ app, page }) => {
   await expect(app.getText('Payment successful')).toBeVisible()
 })
 
-test('a token on another phone moves here with the current PIN, during a payment', async ({ app }) => {
+test('a token on another phone moves here with the current PIN, during a payment', async ({
+  app,
+}) => {
   const customer = await createCustomer({ balance: 500_000 })
   await app.signIn(customer, '/pay')
   await customer.enrolToken(TEST_PIN, TEST_PIN)
@@ -49,7 +57,10 @@ test('a token on another phone moves here with the current PIN, during a payment
   await expect(app.getText('Payment successful')).toBeVisible()
 })
 
-test('a forgotten PIN is reset by SMS, and the payment continues under the restriction', async ({ app, page }) => {
+test('a forgotten PIN is reset by SMS, and the payment continues under the restriction', async ({
+  app,
+  page,
+}) => {
   const customer = await createCustomer({ balance: 500_000 })
   await app.signIn(customer, '/pay')
   await startPayment(app)
@@ -67,9 +78,14 @@ test('a forgotten PIN is reset by SMS, and the payment continues under the restr
   await expect(app.getText('Payment successful')).toBeVisible()
 })
 
-test('with face recognition on, a payment needs no typing', async ({ app, page }) => {
+test('with face recognition on, a payment needs no typing', async ({
+  app,
+  page,
+}) => {
   await app.signIn(await createCustomer({ balance: 500_000 }), '/token')
-  const biometrySwitch = page.getByRole('switch', { name: 'Confirm with face recognition' })
+  const biometrySwitch = page.getByRole('switch', {
+    name: 'Confirm with face recognition',
+  })
   await biometrySwitch.click()
   await app.typePin()
   await expect(biometrySwitch).toBeChecked()

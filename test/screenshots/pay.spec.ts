@@ -4,7 +4,12 @@ import { buildTransaction } from '@dev/fake-api/core'
 import type { Schemas } from '@src/api/types'
 import type { AppDriver } from '@test/e2e/support/app-driver'
 import { createCustomer } from '@test/e2e/support/backend'
-import { FIXED_AMOUNT_CODE, getSampleCode, PAYMENTS_URL, RESOLVE_KEY_URL } from '@test/e2e/support/payments'
+import {
+  FIXED_AMOUNT_CODE,
+  getSampleCode,
+  PAYMENTS_URL,
+  RESOLVE_KEY_URL,
+} from '@test/e2e/support/payments'
 import { API_URL } from '@test/e2e/support/stack'
 
 import { expect, test } from './fixtures'
@@ -22,8 +27,15 @@ async function submitPayment(app: AppDriver) {
 }
 
 /** A wallet payment is never pending or failed, so these replies stand in for a bank card's. */
-async function replyWithTransaction(page: Page, overrides: Partial<Schemas['Transaction']>) {
-  const json = buildTransaction({ source: 'bankCard', sourceRef: '9704 •••• •••• 1234', ...overrides })
+async function replyWithTransaction(
+  page: Page,
+  overrides: Partial<Schemas['Transaction']>,
+) {
+  const json = buildTransaction({
+    source: 'bankCard',
+    sourceRef: '9704 •••• •••• 1234',
+    ...overrides,
+  })
   for (const url of [PAYMENTS_URL, `${API_URL}/transactions/${json.id}`]) {
     await page.route(url, route => route.fulfill({ json }))
   }
@@ -43,7 +55,9 @@ test('scanner', async ({ app, page, t, capture }) => {
   await capture('scan-suspended')
 
   await app.tap(t('pay:scan.enterCode'))
-  await page.getByLabel(t('pay:scan.codeLabel'), { exact: true }).fill('12345678')
+  await page
+    .getByLabel(t('pay:scan.codeLabel'), { exact: true })
+    .fill('12345678')
   await app.tap(t('common:continue'))
   await expect(page.getByRole('alert')).toBeVisible()
   await capture('code-refused')
@@ -134,16 +148,23 @@ test('unknown outcome', async ({ app, page, t, capture }) => {
   await capture('checking', { isMain: true })
 
   await page.unroute(RESOLVE_KEY_URL)
-  await expect(app.getText(t('pay:result.cancelledTitle'))).toBeVisible({ timeout: 30_000 })
+  await expect(app.getText(t('pay:result.cancelledTitle'))).toBeVisible({
+    timeout: 30_000,
+  })
   await capture('not-paid')
 })
 
-for (const overrides of [{ status: 'pending' }, { status: 'failed', failureReason: 'declined' }] as const) {
+for (const overrides of [
+  { status: 'pending' },
+  { status: 'failed', failureReason: 'declined' },
+] as const) {
   test(`${overrides.status} result`, async ({ app, page, t, capture }) => {
     await openScanner(app)
     await replyWithTransaction(page, overrides)
     await submitPayment(app)
-    await expect(app.getText(t(`pay:result.${overrides.status}.payment`))).toBeVisible()
+    await expect(
+      app.getText(t(`pay:result.${overrides.status}.payment`)),
+    ).toBeVisible()
     await capture(overrides.status)
   })
 }

@@ -1,4 +1,8 @@
-import { createCustomer, readSmsCode, TEST_PIN } from '@test/e2e/support/backend'
+import {
+  createCustomer,
+  readSmsCode,
+  TEST_PIN,
+} from '@test/e2e/support/backend'
 
 import { expect, test } from './fixtures'
 
@@ -10,7 +14,9 @@ test('first setup', async ({ app, page, t, capture }) => {
   await capture('intro', { isMain: true })
 
   await app.tap(t('token:intro.first.action'))
-  await expect(page.getByLabel(t('token:setup.nameLabel'), { exact: true })).not.toBeEmpty()
+  await expect(
+    page.getByLabel(t('token:setup.nameLabel'), { exact: true }),
+  ).not.toBeEmpty()
   await capture('full-name')
 
   await app.tap(t('common:continue'))

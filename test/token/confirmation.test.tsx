@@ -45,11 +45,11 @@ async function createBiometryAdapters() {
   const adapters = await createEnrolledAdapters()
   adapters.biometry.getType.mockResolvedValue('fingerprint')
   await adapters.biometry.setSecret(
-    `token-pin:${TEST_SESSION.userId}`,
+    `token-pin.${TEST_SESSION.userId}`,
     TEST_PIN,
     '',
   )
-  await adapters.keychain.set(`token-has-pin:${TEST_SESSION.userId}`, 'true')
+  await adapters.keychain.set(`token-has-pin.${TEST_SESSION.userId}`, 'true')
   return adapters
 }
 
@@ -117,7 +117,7 @@ describe('PIN', () => {
 
     await waitFor(() => expect(getPathname()).toBe('/token/setup'))
     expect(
-      await adapters.keychain.get(`token:${TEST_SESSION.userId}`),
+      await adapters.keychain.get(`token-credential.${TEST_SESSION.userId}`),
     ).toBeNull()
   })
 })

@@ -10,7 +10,7 @@ export const TEST_PIN = '482913'
 export async function createEnrolledAdapters(): Promise<FakeAdapters> {
   const adapters = createFakeAdapters()
   await adapters.keychain.set(
-    `token:${TEST_SESSION.userId}`,
+    `token-credential.${TEST_SESSION.userId}`,
     JSON.stringify({ deviceId: TOKEN_DEVICE_ID, secret: TOKEN_SECRET }),
   )
   return adapters

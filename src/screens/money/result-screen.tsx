@@ -151,8 +151,12 @@ function ResultActions({
     )
   }
   // The main action is then the one that reopens the payment page.
-const isAwaitingCheckout = transaction?.status === 'pending' && transaction.source === 'bankCard'
-return ( <> {transaction?.status === 'pending' && (
+  const isAwaitingCheckout =
+    transaction?.status === 'pending' && transaction.source === 'bankCard'
+  return (
+    <>
+      {' '}
+      {transaction?.status === 'pending' && (
         <Footnote message={t('result.pendingHint')} />
       )}
       {transaction?.status === 'success' && (
@@ -163,7 +167,11 @@ return ( <> {transaction?.status === 'pending' && (
           onPress={() => onShare(transaction)}
         />
       )}
-      <Button variant={isAwaitingCheckout ? 'secondary' : 'primary'} label={t('common:done')} onPress={onDone} />
+      <Button
+        variant={isAwaitingCheckout ? 'secondary' : 'primary'}
+        label={t('common:done')}
+        onPress={onDone}
+      />
     </>
   )
 }
