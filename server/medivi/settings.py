@@ -43,7 +43,11 @@ def _check_aes_key(key: SecretStr) -> SecretStr:
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(
-        env_prefix=_ENV_PREFIX, env_nested_delimiter="__", validate_by_name=True, frozen=True
+        env_prefix=_ENV_PREFIX,
+        env_nested_delimiter="__",
+        env_ignore_empty=True,
+        validate_by_name=True,
+        frozen=True,
     )
 
     database_url: SecretStr = Field(validation_alias="DATABASE_URL")
@@ -55,7 +59,8 @@ class Settings(BaseSettings):
     live_host: str = "127.0.0.1"
     live_port: PositiveInt = 8001
     upload_directory: Path
-    proxy_count: NonNegativeInt = 0
+    # No default: too low a value merges all clients into one IP quota, too high lets them forge it.
+    proxy_count: NonNegativeInt
     log_level: Literal["debug", "info", "warning", "error"] = "info"
 
     sms_url: BaseUrl

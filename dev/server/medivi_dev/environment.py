@@ -61,6 +61,7 @@ def build_setting_values(database_url: str, addresses: Addresses) -> dict[str, A
         "live_host": addresses.get_host(Service.LIVE),
         "live_port": Service.LIVE.get_port(),
         "upload_directory": DATA_DIRECTORY / str(make_url(database_url).database) / "uploads",
+        "proxy_count": 0,
         "sms_url": addresses.get_url(Service.SMS),
         "sms_username": fake_sms.USERNAME,
         "sms_password": fake_sms.PASSWORD,
