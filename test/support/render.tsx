@@ -53,8 +53,8 @@ export async function renderApp(
 }
 
 /** Kills the app and launches it again. The keychain and AsyncStorage keep their contents. */
-export function restartApp(adapters: FakeAdapters, url = '/') {
-  screen.unmount()
+export async function restartApp(adapters: FakeAdapters, url = '/') {
+  await screen.unmountAsync()
   useSessionStore.setState(useSessionStore.getInitialState())
   useQueryCacheStore.setState({}, true)
   return renderApp(url, { adapters, isSignedIn: false })

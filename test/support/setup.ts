@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { cleanup, configure } from '@testing-library/react-native'
+// The main entry registers its cleanup on import, and the check below must run before it.
+import { configure, screen } from '@testing-library/react-native/pure'
 
 import { FAKE_API_URL } from '@dev/fake-api/http'
 import { fakeApi } from '@dev/fake-api/server'
@@ -8,6 +9,9 @@ import { setOffline } from '@src/state/connectivity-store'
 import { useLanguageStore } from '@src/state/language-store'
 import { useQueryCacheStore } from '@src/state/query-cache-store'
 import { useSessionStore } from '@src/state/session-store'
+import { FakeWebSocket } from '@test/fakes/web-socket'
+
+import { findInaccessibleControls } from './accessibility'
 
 configure({ asyncUtilTimeout: 5_000 })
 setApiUrl(FAKE_API_URL)
@@ -16,6 +20,9 @@ beforeAll(() => fakeApi.listen({ onUnhandledRequest: 'error' }))
 afterAll(() => fakeApi.close())
 
 beforeEach(async () => {
+  jest.useRealTimers()
+  fakeApi.resetHandlers()
+  FakeWebSocket.install()
   await AsyncStorage.clear()
   setOffline(false)
   useLanguageStore.setState({ language: 'en' })
@@ -23,8 +30,7 @@ beforeEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState())
 })
 
+// Every state that a test ends in is also an accessibility test.
 afterEach(() => {
-  cleanup()
-  fakeApi.resetHandlers()
-  jest.useRealTimers()
+  if (!screen.isDetached) expect(findInaccessibleControls(screen)).toEqual([])
 })
