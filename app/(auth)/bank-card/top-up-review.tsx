@@ -20,7 +20,7 @@ import { ReviewScreen } from '@src/screens/money/review-screen'
 const STEP_COUNT = 2
 
 export default function TopUpReviewRoute() {
-  const { t } = useTranslation('bankCard')
+  const { t } = useTranslation(['bankCard', 'pay'])
   const { formatMoney } = useFormatters()
   const params = useLocalSearchParams<{ amount?: string; returnTo?: string }>()
   const wallet = useWallet()
@@ -58,6 +58,12 @@ export default function TopUpReviewRoute() {
           payee={payee}
           amount={amount}
           source={source}
+          rows={[
+            {
+              label: t('pay:review.balanceAfter'),
+              value: wallet.data && formatMoney(wallet.data.balance + amount),
+            },
+          ]}
           submitLabel={t('topUp.submit', { amount: formatMoney(amount) })}
           errorMessage={submission.errorMessage}
           blockedReason={submission.blockedReason}

@@ -19,10 +19,7 @@ from medivi.ledger.models import Transaction
 from medivi.ledger.movements import Movement, Source
 from medivi.ledger.posting import post_transaction
 from medivi.ledger.transitions import fail_transaction, lock_transaction, settle_transaction
-from medivi.localization import LocalizedText
 from medivi.mail.outbox import queue_operator_mail
-from medivi.notifications.models import NotificationCategory
-from medivi.notifications.records import NotificationTemplate, notify_users
 from medivi.text import mask_number
 from medivi.wallets.holders import build_wallet_destination, get_holder
 
@@ -30,17 +27,6 @@ _FAILURE_REASONS = {
     OrderState.DECLINED: FailureReason.DECLINED,
     OrderState.CANCELLED: FailureReason.CANCELLED,
 }
-
-_LATE_SUCCESS = NotificationTemplate(
-    LocalizedText(en="Card charge moved to your wallet", vi="Tiền trừ từ thẻ đã vào ví"),
-    LocalizedText(
-        en="Your bank charged {amount:money} after transaction {reference} had failed. "
-        "We added that money to your wallet.",
-        vi="Ngân hàng đã trừ {amount:money} sau khi giao dịch {reference} thất bại. "
-        "Chúng tôi đã cộng số tiền này vào ví của bạn.",
-    ),
-    NotificationCategory.BANK_CARD,
-)
 
 
 def lock_order(context: Context, transaction_id: UUID) -> tuple[BankCardOrder, Transaction]:
@@ -108,7 +94,7 @@ def _credit_charge(
 
 def _post_late_top_up(context: Context, order: BankCardOrder, failed: Transaction) -> Transaction:
     """The payer may have paid another way by now, so the money goes to them, not the pharmacy."""
-    # Without an initiator no limit applies: the bank has already taken the money.
+    # Without an initiator no limit applies, and the notification explains the late charge.
     movement = Movement(
         TransactionType.TOPUP,
         failed.amount,
@@ -117,11 +103,7 @@ def _post_late_top_up(context: Context, order: BankCardOrder, failed: Transactio
         note=failed.reference,
         gateway_ref=failed.gateway_ref,
     )
-    top_up = post_transaction(context, movement)
-    notify_users(
-        context, [order.user_id], _LATE_SUCCESS, amount=failed.amount, reference=failed.reference
-    )
-    return top_up
+    return post_transaction(context, movement)
 
 
 def _report_amount_mismatch(

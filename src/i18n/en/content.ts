@@ -26,7 +26,7 @@ export const content = {
     transactionHeading: 'What went wrong?',
     label: 'Your message',
     placeholder: 'Write your message here',
-    safety: 'Never include your PIN, an SMS code or a full card number.',
+    safety: 'Never include a PIN or an SMS code.',
     required: 'Write a message before you send',
     tooLong: 'Shorten your message to {{limit}} characters',
     offline: 'Reconnect to send your feedback',

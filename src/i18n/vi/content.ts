@@ -28,7 +28,7 @@ export const content: typeof english = {
     transactionHeading: 'Bạn gặp vấn đề gì?',
     label: 'Nội dung',
     placeholder: 'Nhập nội dung góp ý',
-    safety: 'Không ghi mã PIN, mã SMS hoặc số thẻ đầy đủ.',
+    safety: 'Không ghi mã PIN hay mã SMS.',
     required: 'Vui lòng nhập nội dung trước khi gửi',
     tooLong: 'Vui lòng rút gọn còn {{limit}} ký tự',
     offline: 'Kết nối lại để gửi góp ý',

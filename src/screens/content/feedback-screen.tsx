@@ -15,6 +15,7 @@ import { TextField } from '@src/components/text-field'
 import { TransactionIcon } from '@src/components/transactions/transaction-icon'
 import { useFormatters } from '@src/hooks/use-formatters'
 import { useTransactionLabels } from '@src/hooks/use-transaction-labels'
+import { countCharacters } from '@src/lib/text'
 
 const MAX_TEXT_LENGTH = 1_000
 
@@ -57,7 +58,7 @@ export function FeedbackScreen({
   const { t } = useTranslation('content')
   const { formatNumber } = useFormatters()
   const isEmpty = text.trim() === ''
-  const isTooLong = text.length > MAX_TEXT_LENGTH
+  const isTooLong = countCharacters(text) > MAX_TEXT_LENGTH
   const emptyHint = isEmpty ? t('feedback.required') : undefined
 
   return (

@@ -1,5 +1,5 @@
 * { box-sizing: border-box; margin: 0; }
-body { display: flex; flex-direction: column; max-width: 480px; min-height: 100dvh; margin: 0 auto; padding: 0 16px 16px; color: #1c1c1c; font: 16px/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
+body { display: flex; flex-direction: column; max-width: 480px; min-height: 100dvh; margin: 0 auto; padding: 0 16px 16px; color: #1c1c1c; font: 16px/1.4 -apple-system, Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; gap: 8px; height: 56px; }
 header strong { flex: 1; font-size: 18px; }
 header span, dt, .footnote, .status p:not(.amount) { color: #656565; }

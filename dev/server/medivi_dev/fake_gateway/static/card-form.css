@@ -1,5 +1,5 @@
 * { box-sizing: border-box; }
-body { margin: 0; padding: 16px; color: #1c1c1c; font: 16px/1.4 Inter, system-ui, sans-serif; }
+body { margin: 0; padding: 16px; color: #1c1c1c; font: 16px/1.4 -apple-system, Roboto, Arial, sans-serif; }
 header { margin-bottom: 4px; color: #1d4f9c; font-size: 12px; font-weight: 700; letter-spacing: 0.04em; text-transform: uppercase; }
 h1 { margin: 0 0 12px; font-size: 18px; }
 h2 { margin: 12px 0 4px; color: #656565; font-size: 14px; }
