@@ -17,7 +17,7 @@ test('the server accepts the code on the Token screen', async ({ app }) => {
   const displayedCode = await app.getText(/^\d{3}\s\d{3}$/).innerText()
 
   const confirmation = {
-    deviceId: customer.token?.deviceId,
+    deviceId: customer.token?.credential.deviceId,
     pin: TEST_PIN,
     totpCode: displayedCode.replace(/\s/, ''),
   }
