@@ -15,7 +15,6 @@ const CLOCK_TOLERANCE_MS = 1000
 export function useArrivedPayments(
   recentPayments: PharmacyPayment[] = [],
 ): PharmacyPayment[] {
-  const { haptics } = useAdapters()
   const [announcedUntilMs, setAnnouncedUntilMs] = useState(
     () => getServerTimeMs() - CLOCK_TOLERANCE_MS,
   )
@@ -26,13 +25,20 @@ export function useArrivedPayments(
 
   useEffect(() => {
     if (!newestTime) return
-    haptics.notify('success')
     const timeout = setTimeout(
       () => setAnnouncedUntilMs(Date.parse(newestTime)),
       BANNER_DURATION_MS,
     )
     return () => clearTimeout(timeout)
-  }, [newestTime, haptics])
+  }, [newestTime])
 
   return arrivedPayments
+}
+
+export function useArrivalHaptic(arrivedPayments: PharmacyPayment[]): void {
+  const { haptics } = useAdapters()
+  const newestId = arrivedPayments.at(0)?.id
+  useEffect(() => {
+    if (newestId) haptics.notify('success')
+  }, [newestId, haptics])
 }

@@ -3,7 +3,7 @@ import { z } from 'zod'
 
 import type { PharmacyProfile } from '@src/api/pharmacy'
 
-import { extractDigits } from './identifiers'
+import { extractDigits, formatPhone } from './identifiers'
 
 export const PROFILE_SECTIONS = [
   'details',
@@ -61,7 +61,7 @@ export function getProfileFormValues(
   return {
     details: {
       name: details?.name ?? '',
-      contactPhone: details?.contactPhone ?? '',
+      contactPhone: formatPhone(details?.contactPhone ?? ''),
       openingHours: details?.openingHours ?? '',
     },
     location: {

@@ -6,7 +6,10 @@ import {
   type PharmacyPayment,
   type StaffPharmacy,
 } from '@src/api/pharmacy'
-import { useArrivedPayments } from '@src/hooks/use-arrived-payments'
+import {
+  useArrivalHaptic,
+  useArrivedPayments,
+} from '@src/hooks/use-arrived-payments'
 import { useIsLive, useLiveConnection } from '@src/hooks/use-live-updates'
 import { usePaymentList } from '@src/hooks/use-payment-list'
 import {
@@ -79,8 +82,8 @@ function Branch({
   const profile = usePharmacyProfile(pharmacy.id)
   const summary = usePharmacySummary(pharmacy.id)
   const paymentList = usePaymentList(pharmacy)
-  const complaints = useComplaints(pharmacy.id)
   const arrivedPayments = useArrivedPayments(summary.data?.recentPayments)
+  useArrivalHaptic(arrivedPayments)
   const isLive = useIsLive()
   useLiveConnection(pharmacy.id, summary.data?.liveUrl)
 
@@ -104,9 +107,8 @@ function Branch({
         {...paymentList}
         profile={profile.data}
         todayCard={{
-          summary: summary.data,
+          query: summary,
           isLive,
-          isOffline: summary.isOffline,
           isSuspended: pharmacy.status === 'suspended',
           onRequestPayment: () => open('request'),
           onShowQrCode: () => open('qr-code'),
@@ -139,12 +141,25 @@ function Branch({
         />
       )}
       {panel === 'complaints' && (
-        <ComplaintsPanel
-          complaints={complaints}
-          onOpen={complaint => open(`complaints/${complaint.id}`)}
-          onCreate={() => open('complaints/new')}
-        />
+        <Complaints pharmacyId={pharmacy.id} open={open} />
       )}
     </PharmacyTabScreen>
+  )
+}
+
+/** A component of its own, so that the list is not refetched on each payment while it is hidden. */
+function Complaints({
+  pharmacyId,
+  open,
+}: {
+  pharmacyId: string
+  open: (path: string) => void
+}) {
+  return (
+    <ComplaintsPanel
+      complaints={useComplaints(pharmacyId)}
+      onOpen={complaint => open(`complaints/${complaint.id}`)}
+      onCreate={() => open('complaints/new')}
+    />
   )
 }

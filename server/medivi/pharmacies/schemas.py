@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from medivi.bank_payouts.schemas import AccountNo, BankBin
 from medivi.pharmacies.models import PharmacyStatus, RevisionStatus, StaffRole
-from medivi.phones import Phone
+from medivi.phones import Phone, parse_phone
 from medivi.schemas import SINGLE_LINE, TYPED_NUMBER, ApiModel, Name
 from medivi.token_devices.schemas import Confirmation, ConfirmedRequest
 
@@ -20,9 +20,13 @@ ProfileSection = Literal["details", "location", "receivingAccount", "documents"]
 
 _BLANK_AS_NONE = AfterValidator(lambda text: text or None)
 
-# Unlike a staff phone, this may be a landline or a hotline.
+# Unlike a staff phone, this may be a landline or a hotline. A mobile number becomes E.164.
 ContactPhone = Annotated[
-    str, StringConstraints(pattern=r"^(\+?[0-9]{8,12})?$"), TYPED_NUMBER, _BLANK_AS_NONE
+    str,
+    StringConstraints(pattern=r"^(\+?[0-9]{8,12})?$"),
+    TYPED_NUMBER,
+    AfterValidator(lambda number: parse_phone(number) or number),
+    _BLANK_AS_NONE,
 ]
 OpeningHours = Annotated[str, StringConstraints(max_length=100), SINGLE_LINE, _BLANK_AS_NONE]
 

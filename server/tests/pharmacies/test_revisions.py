@@ -148,3 +148,11 @@ def test_reinstating_a_pharmacy_that_was_never_approved_is_refused(server):
     command = server.run_operator_command(f"reinstate_pharmacy('{pharmacy.code}')")
 
     assert command.outcome.endswith("has status=pending, expected suspended")
+
+
+def test_mobile_contact_phone_is_stored_in_one_form(owner, pharmacy):
+    details = {"name": pharmacy.name, "contactPhone": "0912.345.678"}
+
+    profile = owner.post("revisions", {"details": details}).json
+
+    assert profile["details"]["contactPhone"] == "+84912345678"

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import type { PropsWithChildren } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import Animated, { FadeInUp } from 'react-native-reanimated'
@@ -12,12 +13,25 @@ import { useFormatters } from '@src/hooks/use-formatters'
 import { formatPayer } from './payment-row'
 
 interface PaymentBannerProps {
-  /** The payments that have just arrived, newest first. Not empty. */
+  /** The payments that have just arrived, newest first. */
   payments: PharmacyPayment[]
   onPress: (payment: PharmacyPayment) => void
 }
 
-export function PaymentBanner({ payments, onPress }: PaymentBannerProps) {
+/** Wraps a screen's header, and covers it while there is a payment to announce. */
+export function PaymentBanner({
+  children,
+  ...bannerProps
+}: PropsWithChildren<PaymentBannerProps>) {
+  return (
+    <View className="z-10">
+      {children}
+      {bannerProps.payments.length > 0 && <Banner {...bannerProps} />}
+    </View>
+  )
+}
+
+function Banner({ payments, onPress }: PaymentBannerProps) {
   const { t } = useTranslation('pharmacy')
   const { formatMoney } = useFormatters()
   const [payment, ...earlierPayments] = payments
@@ -28,12 +42,12 @@ export function PaymentBanner({ payments, onPress }: PaymentBannerProps) {
     <Animated.View
       key={payment.id}
       entering={FadeInUp.duration(200)}
-      style={{ position: 'absolute', top: 4, left: 12, right: 12, zIndex: 1 }}
+      style={{ position: 'absolute', top: 0, left: 8, right: 8 }}
     >
       <Pressable
         role="button"
         onPress={() => onPress(payment)}
-        className="min-h-[92px] flex-row items-center gap-3 rounded-panel bg-primary-600 px-4 py-3 active:bg-primary-700"
+        className="min-h-[104px] flex-row items-center gap-3 rounded-card bg-primary-600 px-4 py-3 active:bg-primary-700"
       >
         <Icon icon={CircleCheck} size={36} tone="inverse" />
         <View className="flex-1">

@@ -4,11 +4,9 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import { useTranslation } from 'react-i18next'
 
 import type { PharmacyPayment } from '@src/api/pharmacy'
-import { IconCircle } from '@src/components/icon'
-import { ListRow } from '@src/components/list-row'
 import { useFormatters } from '@src/hooks/use-formatters'
 
-import { AmountWithStatus } from './amount-with-status'
+import { MoneyRow } from './money-row'
 
 export const SOURCE_ICONS = {
   wallet: Wallet,
@@ -16,11 +14,12 @@ export const SOURCE_ICONS = {
   bankCard: CreditCard,
 }
 
+/** `NG*** HƯỜNG ••7735`: the mask is shortened so that the payer fits beside an amount. */
 export function formatPayer({
   payerName,
   payerDetail,
 }: PharmacyPayment): string {
-  return [payerName, payerDetail].filter(Boolean).join(' · ')
+  return payerDetail ? `${payerName} ••${payerDetail.slice(-4)}` : payerName
 }
 
 interface PaymentRowProps {
@@ -40,21 +39,14 @@ export function PaymentRow({
     payment.createdAt,
   )
   return (
-    <ListRow
-      leading={
-        <IconCircle icon={SOURCE_ICONS[payment.source]} fill="neutral" />
-      }
+    <MoneyRow
+      isIncoming
+      icon={SOURCE_ICONS[payment.source]}
       title={formatPayer(payment)}
       subtitle={`${time} · ${payment.reference}`}
-      trailing={
-        <AmountWithStatus
-          isIncoming
-          amount={payment.amount}
-          status={payment.status}
-          statusLabel={t(`payments.status.${payment.status}`)}
-        />
-      }
-      hasChevron={false}
+      amount={payment.amount}
+      status={payment.status}
+      statusLabel={t(`payments.status.${payment.status}`)}
       onPress={onPress}
     />
   )

@@ -8,6 +8,7 @@ import { AmountText } from '@src/components/amount-text'
 import { Button } from '@src/components/button'
 import { Icon } from '@src/components/icon'
 import { ListRow } from '@src/components/list-row'
+import type { QueryState } from '@src/components/query-state'
 import { Skeleton, SkeletonGroup } from '@src/components/skeleton'
 import { Text } from '@src/components/text'
 import { useFormatters } from '@src/hooks/use-formatters'
@@ -15,9 +16,8 @@ import { useFormatters } from '@src/hooks/use-formatters'
 import { LiveBadge } from './live-badge'
 
 export interface TodayCardProps {
-  summary: PharmacySummary | undefined
+  query: QueryState<PharmacySummary>
   isLive: boolean
-  isOffline: boolean
   isSuspended: boolean
   onRequestPayment: () => void
   onShowQrCode: () => void
@@ -25,9 +25,8 @@ export interface TodayCardProps {
 }
 
 export function TodayCard({
-  summary,
+  query,
   isLive,
-  isOffline,
   isSuspended,
   onRequestPayment,
   onShowQrCode,
@@ -35,9 +34,11 @@ export function TodayCard({
 }: TodayCardProps) {
   const { t } = useTranslation('pharmacy')
   const { formatMoney } = useFormatters()
+  const { data: summary, isOffline } = query
+  const isLoading = !summary && !isOffline && query.errorMessage === undefined
   return (
     <View className="overflow-hidden rounded-panel bg-primary-50 px-4 pt-4">
-      {summary ? (
+      {summary && (
         <View>
           <View className="flex-row items-center justify-between gap-2">
             <Text variant="small" tone="secondary" className="shrink">
@@ -47,7 +48,11 @@ export function TodayCard({
           </View>
           <AmountText amount={summary.today.amount} />
         </View>
-      ) : (
+      )}
+      {!summary && !isLoading && (
+        <Text tone="secondary">{t('payments.totalUnavailable')}</Text>
+      )}
+      {isLoading && (
         <SkeletonGroup className="h-[71px] justify-center gap-3">
           <Skeleton className="h-3.5 w-44" />
           <Skeleton className="h-9 w-52" />

@@ -37,6 +37,7 @@ export const pharmacy = {
     receivedToday_other: 'Received today · {{count}} payments',
     count_one: '{{count}} payment received',
     count_other: '{{count}} payments received',
+    totalUnavailable: 'Today’s total is not available right now.',
     live: 'Live',
     notLive: 'Reconnecting',
     segments: { bankCard: 'Bank card', walletOrCard: 'Wallet/Card' },

@@ -39,6 +39,7 @@ export const pharmacy: typeof english = {
     receivedToday_other: 'Hôm nay · {{count}} giao dịch',
     count_one: 'Đã nhận {{count}} giao dịch',
     count_other: 'Đã nhận {{count}} giao dịch',
+    totalUnavailable: 'Chưa tải được tổng tiền hôm nay.',
     live: 'Trực tiếp',
     notLive: 'Đang kết nối',
     segments: { bankCard: 'Thẻ ngân hàng', walletOrCard: 'Ví/Thẻ y tế' },
@@ -50,7 +51,7 @@ export const pharmacy: typeof english = {
     reversedHint:
       'Medivi đã hoàn tiền cho khách. Giao dịch này không được tính vào tổng.',
     emptyTitle: 'Chưa có giao dịch trong kỳ này',
-    emptyHint: 'Giao dịch sẽ hiện ở đây ngay khi khách thanh toán.',
+    emptyHint: 'Giao dịch hiện ở đây ngay khi khách trả tiền.',
     export: 'Xuất file',
     exporting: 'Đang xuất…',
     banner: 'Đã nhận {{amount}}',
@@ -128,7 +129,7 @@ export const pharmacy: typeof english = {
     headings: {
       details: 'Thông tin nhà thuốc',
       location: 'Nhà thuốc ở đâu?',
-      receivingAccount: 'Bạn nhận tiền vào tài khoản nào?',
+      receivingAccount: 'Nhận tiền về đâu?',
       documents: 'Thêm giấy phép',
     },
     hints: {
@@ -163,7 +164,7 @@ export const pharmacy: typeof english = {
     heading: 'Nhận thanh toán Medivi ngay tại quầy',
     benefits: {
       live: 'Thấy tiền về ngay',
-      liveHint: 'Trên điện thoại của bạn, khi khách còn ở quầy',
+      liveHint: 'Ngay khi khách còn đứng ở quầy',
       payout: 'Quyết toán mỗi đêm',
       payoutHint: 'Chuyển thẳng về tài khoản ngân hàng',
       map: 'Có mặt trên bản đồ',
@@ -179,7 +180,7 @@ export const pharmacy: typeof english = {
     title: 'Nhân viên',
     roles: { owner: 'Chủ nhà thuốc', accountant: 'Kế toán' },
     roleHints: {
-      owner: 'Thêm quyền đổi tài khoản nhận tiền và nhân viên',
+      owner: 'Được đổi cả tài khoản và nhân viên',
       accountant: 'Xem giao dịch, sửa hồ sơ và gửi khiếu nại',
     },
     you: '{{name}} (bạn)',

@@ -1,23 +1,20 @@
-import Check from 'lucide-react-native/icons/check'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import TimerOff from 'lucide-react-native/icons/timer-off'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Animated, { ZoomIn } from 'react-native-reanimated'
 
-import type { PaymentRequest, PharmacyPayment } from '@src/api/pharmacy'
+import type { PaymentRequest } from '@src/api/pharmacy'
 import { AmountText } from '@src/components/amount-text'
 import { Button } from '@src/components/button'
 import { EmptyState } from '@src/components/empty-state'
-import { IconCircle } from '@src/components/icon'
+import { OutcomeHeading } from '@src/components/money/outcome-heading'
 import { Notice } from '@src/components/notice'
 import { LiveBadge } from '@src/components/pharmacy/live-badge'
 import { PaymentDetails } from '@src/components/pharmacy/payment-details'
 import { QrCode } from '@src/components/qr-code'
 import { Screen } from '@src/components/screen'
 import { Text } from '@src/components/text'
-import { useAnnouncement } from '@src/hooks/use-announcement'
 import { useFormatters } from '@src/hooks/use-formatters'
 import { formatCountdown } from '@src/lib/dates'
 
@@ -58,7 +55,13 @@ export function PaymentRequestScreen({
     )
     return (
       <Screen footer={footer} onClose={onClose}>
-        <ReceivedPayment payment={request.payment} />
+        <OutcomeHeading
+          status={request.payment.status}
+          title={t(`payments.status.${request.payment.status}`)}
+        >
+          <AmountText amount={request.amount} variant="hero" />
+        </OutcomeHeading>
+        <PaymentDetails payment={request.payment} />
       </Screen>
     )
   }
@@ -150,28 +153,6 @@ function OpenCode({
       <Text tone="secondary" className="text-center">
         {t('request.hint')}
       </Text>
-    </>
-  )
-}
-
-function ReceivedPayment({ payment }: { payment: PharmacyPayment }) {
-  const { t } = useTranslation('pharmacy')
-  const { formatMoney } = useFormatters()
-  useAnnouncement(t('payments.banner', { amount: formatMoney(payment.amount) }))
-  return (
-    <>
-      <View className="items-center pb-2">
-        <Animated.View entering={ZoomIn.duration(200)}>
-          <View className="rounded-full bg-primary-50 p-7">
-            <IconCircle icon={Check} size={76} fill="solid" />
-          </View>
-        </Animated.View>
-        <Text role="heading" variant="title" className="pt-5">
-          {t(`payments.status.${payment.status}`)}
-        </Text>
-        <AmountText amount={payment.amount} variant="hero" />
-      </View>
-      <PaymentDetails payment={payment} />
     </>
   )
 }

@@ -5,11 +5,9 @@ import { View } from 'react-native'
 import type { PharmacyPayout, PharmacyProfile } from '@src/api/pharmacy'
 import { AmountText } from '@src/components/amount-text'
 import { EmptyState } from '@src/components/empty-state'
-import { IconCircle } from '@src/components/icon'
-import { ListRow } from '@src/components/list-row'
 import { Notice } from '@src/components/notice'
 import { PagedList } from '@src/components/paged-list'
-import { AmountWithStatus } from '@src/components/pharmacy/amount-with-status'
+import { MoneyRow } from '@src/components/pharmacy/money-row'
 import { ReceivingAccountRow } from '@src/components/pharmacy/receiving-account-row'
 import type { PagedQueryState } from '@src/components/query-state'
 import { Screen } from '@src/components/screen'
@@ -57,19 +55,15 @@ export function PayoutsScreen({
           />
         }
         renderItem={payout => (
-          <ListRow
-            leading={<IconCircle icon={Landmark} fill="neutral" />}
+          <MoneyRow
+            icon={Landmark}
             title={t('payouts.forDate', {
               date: formatCalendarDate(payout.businessDate, language),
             })}
             subtitle={`${payout.bankName} ${maskNumber(payout.accountNo)}\n${payout.reference}`}
-            trailing={
-              <AmountWithStatus
-                amount={payout.amount}
-                status={payout.status}
-                statusLabel={t(`payouts.status.${payout.status}`)}
-              />
-            }
+            amount={payout.amount}
+            status={payout.status}
+            statusLabel={t(`payouts.status.${payout.status}`)}
           />
         )}
       />

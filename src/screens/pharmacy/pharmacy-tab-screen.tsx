@@ -1,7 +1,6 @@
 import Store from 'lucide-react-native/icons/store'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { PharmacyPayment, StaffPharmacy } from '@src/api/pharmacy'
 import { EmptyState } from '@src/components/empty-state'
@@ -38,17 +37,14 @@ export function PharmacyTabScreen({
 }: PharmacyTabScreenProps) {
   const { t } = useTranslation('pharmacy')
   const header = (
-    <View className="z-10">
-      {arrivedPayments.length > 0 && (
-        <PaymentBanner payments={arrivedPayments} onPress={onOpenPayment} />
-      )}
+    <PaymentBanner payments={arrivedPayments} onPress={onOpenPayment}>
       <BranchSwitcher {...switcherProps} />
       <TopTabs
         options={PANELS.map(value => ({ value, label: t(`tabs.${value}`) }))}
         value={panel}
         onChange={onChangePanel}
       />
-    </View>
+    </PaymentBanner>
   )
   return (
     <Screen isTab isScrollable={false} header={header}>

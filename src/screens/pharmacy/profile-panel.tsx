@@ -27,7 +27,7 @@ import type { QueryState } from '@src/components/query-state'
 import { Text } from '@src/components/text'
 import { PhotoThumbnail } from '@src/components/uploads/photo-thumbnail'
 import { usePullToRefresh } from '@src/hooks/use-pull-to-refresh'
-import { groupDigits } from '@src/lib/identifiers'
+import { formatPhone, groupDigits } from '@src/lib/identifiers'
 import { formatCoordinates } from '@src/lib/map/coordinates'
 import type { ProfileSection } from '@src/lib/pharmacy-profile-form'
 import { getProvince } from '@src/lib/provinces'
@@ -106,7 +106,11 @@ function ProfileContent({
           <ListRow
             icon={Phone}
             title={t('form.contactPhoneLabel')}
-            value={details.contactPhone ?? t('profile.notSet')}
+            value={
+              details.contactPhone
+                ? formatPhone(details.contactPhone)
+                : t('profile.notSet')
+            }
           />
           <ListRow
             icon={Clock}

@@ -3,10 +3,12 @@ import type { Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import type { PharmacyProfile } from '@src/api/pharmacy'
+import type { PharmacyPayment, PharmacyProfile } from '@src/api/pharmacy'
 import { Button } from '@src/components/button'
+import { Header } from '@src/components/header'
 import { LogoMark } from '@src/components/logo-mark'
 import { Notice } from '@src/components/notice'
+import { PaymentBanner } from '@src/components/pharmacy/payment-banner'
 import { QrCode } from '@src/components/qr-code'
 import { QueryContent } from '@src/components/query-content'
 import type { QueryState } from '@src/components/query-state'
@@ -19,6 +21,8 @@ interface QrCodeScreenProps {
   query: QueryState<PharmacyProfile>
   /** The view that `onShare` captures. */
   posterRef: Ref<View>
+  arrivedPayments: PharmacyPayment[]
+  onOpenPayment: (payment: PharmacyPayment) => void
   onShare: () => void
   onBack: () => void
 }
@@ -26,6 +30,8 @@ interface QrCodeScreenProps {
 export function QrCodeScreen({
   query,
   posterRef,
+  arrivedPayments,
+  onOpenPayment,
   onShare,
   onBack,
 }: QrCodeScreenProps) {
@@ -33,8 +39,13 @@ export function QrCodeScreen({
   const footer = query.data && (
     <Button icon={Share} label={t('qrCode.share')} onPress={onShare} />
   )
+  const header = (
+    <PaymentBanner payments={arrivedPayments} onPress={onOpenPayment}>
+      <Header title={t('qrCode.title')} onBack={onBack} />
+    </PaymentBanner>
+  )
   return (
-    <Screen title={t('qrCode.title')} footer={footer} onBack={onBack}>
+    <Screen header={header} footer={footer}>
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
         {profile => (
           <>

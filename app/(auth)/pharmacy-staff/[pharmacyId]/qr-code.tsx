@@ -5,7 +5,11 @@ import type { View } from 'react-native'
 import { useAdapters } from '@src/adapters/context'
 import { getErrorMessage } from '@src/api/errors'
 import { showToast } from '@src/components/toast'
-import { usePharmacyProfile } from '@src/hooks/use-pharmacy-queries'
+import { useArrivedPayments } from '@src/hooks/use-arrived-payments'
+import {
+  usePharmacyProfile,
+  usePharmacySummary,
+} from '@src/hooks/use-pharmacy-queries'
 import { QrCodeScreen } from '@src/screens/pharmacy/qr-code-screen'
 
 export default function QrCodeRoute() {
@@ -13,6 +17,8 @@ export default function QrCodeRoute() {
   const { sharing } = useAdapters()
   const { pharmacyId } = useLocalSearchParams<{ pharmacyId: string }>()
   const profile = usePharmacyProfile(pharmacyId)
+  const summary = usePharmacySummary(pharmacyId)
+  const arrivedPayments = useArrivedPayments(summary.data?.recentPayments)
   const posterRef = useRef<View>(null)
 
   function sharePoster() {
@@ -25,6 +31,10 @@ export default function QrCodeRoute() {
     <QrCodeScreen
       query={profile}
       posterRef={posterRef}
+      arrivedPayments={arrivedPayments}
+      onOpenPayment={({ id }) =>
+        router.push(`/pharmacy-staff/${pharmacyId}/payments/${id}`)
+      }
       onShare={sharePoster}
       onBack={router.back}
     />

@@ -13,6 +13,7 @@ import {
 } from '@src/hooks/use-pharmacy-queries'
 import { usePhotoUpload } from '@src/hooks/use-photo-upload'
 import { useRefreshQueries } from '@src/hooks/use-query'
+import { countCharacters } from '@src/lib/text'
 import {
   ComplaintFormScreen,
   MAX_COMPLAINT_LENGTH,
@@ -39,7 +40,7 @@ export default function NewComplaintRoute() {
 
   const submission = useAction(async () => {
     if (text.trim() === '') return setTextError(t('form.textRequired'))
-    if (text.trim().length > MAX_COMPLAINT_LENGTH) {
+    if (countCharacters(text.trim()) > MAX_COMPLAINT_LENGTH) {
       return setTextError(
         t('form.textTooLong', { limit: MAX_COMPLAINT_LENGTH }),
       )
