@@ -35,7 +35,7 @@ export function EmptyState({
         <Text
           variant="small"
           tone="secondary"
-          className="mt-1 max-w-[300px] text-center"
+          className="mt-1 max-w-[320px] text-center"
         >
           {hint}
         </Text>

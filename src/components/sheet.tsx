@@ -27,7 +27,11 @@ export const IsInSheetContext = createContext(false)
 const TALL_SNAP_POINTS = ['92%']
 
 export const sheetStyles = StyleSheet.create({
-  background: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
   handleIndicator: { width: 36, backgroundColor: colors.gray[200] },
 })
 

@@ -1,10 +1,8 @@
-import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
 
 import type { Transaction } from '@src/api/transactions'
+import { AmountRow } from '@src/components/amount-row'
 import { StatusBadge } from '@src/components/badge'
-import { Text } from '@src/components/text'
 import { useFormatters } from '@src/hooks/use-formatters'
 import { useTransactionLabels } from '@src/hooks/use-transaction-labels'
 
@@ -37,32 +35,15 @@ export function TransactionRow({
     ? formatRelativeDateTime(createdAt)
     : formatTime(createdAt)
   return (
-    <Pressable
-      role="button"
+    <AmountRow
+      leading={<TransactionIcon transaction={transaction} />}
+      title={getTitle(transaction)}
+      subtitle={`${description} · ${time}`}
+      amountText={sign + formatMoney(amount)}
+      tone={tone}
+      isVoid={isVoid}
+      badge={status !== 'success' && <StatusBadge status={status} />}
       onPress={() => onPress(transaction)}
-      className="-mx-4 min-h-[60px] flex-row items-center gap-3 px-4 py-2 active:bg-black/5"
-    >
-      <TransactionIcon transaction={transaction} />
-      <View className="flex-1">
-        <View className="flex-row gap-2">
-          <Text weight="medium" numberOfLines={2} className="flex-1">
-            {getTitle(transaction)}
-          </Text>
-          <Text
-            weight="semibold"
-            tone={tone}
-            className={clsx(isVoid && 'line-through')}
-          >
-            {sign + formatMoney(amount)}
-          </Text>
-        </View>
-        <View className="flex-row items-start gap-2">
-          <Text variant="small" tone="secondary" className="flex-1">
-            {`${description} · ${time}`}
-          </Text>
-          {status !== 'success' && <StatusBadge status={status} />}
-        </View>
-      </View>
-    </Pressable>
+    />
   )
 }

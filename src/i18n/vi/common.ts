@@ -26,7 +26,7 @@ export const common: typeof english = {
     title: 'Không có kết nối mạng',
     lastUpdated: 'Cập nhật lần cuối {{time}}.',
     hint: 'Kết nối lại để thanh toán hoặc chuyển tiền.',
-    noData: 'Kiểm tra Wi-Fi hoặc dữ liệu di động rồi thử lại.',
+    noData: 'Hãy kiểm tra Wi-Fi hoặc dữ liệu di động.',
   },
   status: {
     pending: 'Đang xử lý',
