@@ -7,7 +7,6 @@ import {
   getLastNotificationResponse,
   getPermissionsAsync,
   type NotificationResponse,
-  PermissionStatus,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -18,7 +17,7 @@ import type { PushListener, PushMessage } from './push-channel'
 
 /** Alerts in the phone's notification centre. */
 export interface LocalAlerts {
-  /** Asks for the permission once. `channelName` appears in Android's settings. */
+  /** Asks for the permission if the system allows. `channelName` appears in Android's settings. */
   enable: (channelName: string) => Promise<void>
   show: (message: PushMessage) => Promise<void>
   /** Also reports the tap that launched the app. Returns the function that removes `listener`. */
@@ -45,9 +44,9 @@ export const nativeLocalAlerts: LocalAlerts = {
       importance: AndroidImportance.HIGH,
       lockscreenVisibility: AndroidNotificationVisibility.PRIVATE,
     })
-    const { status } = await getPermissionsAsync()
-    if (status === PermissionStatus.UNDETERMINED)
-      await requestPermissionsAsync()
+    // Android reports the status as denied before the first prompt, so `canAskAgain` decides.
+    const { granted, canAskAgain } = await getPermissionsAsync()
+    if (!granted && canAskAgain) await requestPermissionsAsync()
   },
 
   async show(message) {

@@ -10,7 +10,6 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -20,23 +19,25 @@ jest.mock('expo-notifications', () => ({
 const library = jest.mocked(Notifications)
 const MESSAGE = buildNotification()
 
-function setPermission(status: 'granted' | 'denied' | 'undetermined') {
-  library.getPermissionsAsync.mockResolvedValue({
-    status,
-    granted: status === 'granted',
-  } as Notifications.NotificationPermissionsStatus)
+function setPermission(permission: {
+  granted: boolean
+  canAskAgain?: boolean
+}) {
+  library.getPermissionsAsync.mockResolvedValue(
+    permission as Notifications.NotificationPermissionsStatus,
+  )
 }
 
 beforeEach(() => jest.clearAllMocks())
 
 test.each([
-  ['undetermined', 1],
-  ['denied', 0],
-  ['granted', 0],
-] as const)(
-  'a permission that is %s is requested %d times',
-  async (status, requestCount) => {
-    setPermission(status)
+  [{ granted: false, canAskAgain: true }, 1],
+  [{ granted: false, canAskAgain: false }, 0],
+  [{ granted: true, canAskAgain: true }, 0],
+])(
+  'the permission %j is requested %d times',
+  async (permission, requestCount) => {
+    setPermission(permission)
 
     await nativeLocalAlerts.enable('Notifications')
 
@@ -45,7 +46,7 @@ test.each([
 )
 
 test('shows nothing without the permission', async () => {
-  setPermission('denied')
+  setPermission({ granted: false })
 
   await nativeLocalAlerts.show(MESSAGE)
 
@@ -53,7 +54,7 @@ test('shows nothing without the permission', async () => {
 })
 
 test('the tap that launched the app reports the message that was shown', async () => {
-  setPermission('granted')
+  setPermission({ granted: true })
   await nativeLocalAlerts.show(MESSAGE)
   const [[request]] = library.scheduleNotificationAsync.mock.calls
   library.getLastNotificationResponse.mockReturnValue({

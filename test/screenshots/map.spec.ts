@@ -88,7 +88,7 @@ test('details', async ({ app, t, capture }) => {
 test('coordinate picker', async ({ app, page, t, capture }) => {
   await app.setDevice({ location: 'denied' })
   await app.signIn(await createCustomer(), '/pharmacies/register')
-  await app.tap(t('pharmacy:register.start'))
+  await app.tap(t('pharmacy:registration.start'))
   await page.getByLabel(t('pharmacy:form.name')).fill('Nhà thuốc Minh Châu')
   await app.tap(t('common:continue'))
 

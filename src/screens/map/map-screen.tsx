@@ -87,7 +87,7 @@ export function MapScreen({
     const index = pharmacies.findIndex(pharmacy => pharmacy.id === pinId)
     if (pinId === selectedId) return openPharmacy(pharmacies[index])
     setSelectedId(pinId)
-    void listRef.current?.scrollToIndex({ index, animated: true })
+    void listRef.current?.scrollToIndex({ index, animated: false })
   }
 
   const listHeader = (
