@@ -13,17 +13,28 @@ import { Text } from './text'
 interface RowTextProps {
   title: string
   subtitle?: string
+  /** Truncates a long subtitle. */
+  subtitleLineCount?: number
   tone?: Tone
 }
 
-export function RowText({ title, subtitle, tone }: RowTextProps) {
+export function RowText({
+  title,
+  subtitle,
+  subtitleLineCount,
+  tone,
+}: RowTextProps) {
   return (
     <View className="flex-1">
       <Text weight="medium" tone={tone} numberOfLines={2}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="small" tone="secondary">
+        <Text
+          variant="small"
+          tone="secondary"
+          numberOfLines={subtitleLineCount}
+        >
           {subtitle}
         </Text>
       ) : null}
