@@ -3,9 +3,9 @@ export function extractDigits(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '')
 }
 
-/** Groups a card, account or ID number: `0451 0003 4821`. A single last digit joins the group before it. */
+/** Groups a card, account or ID number: `0451 0003 4821`. */
 export function groupDigits(value: string, groupSize = 4): string {
-  return value.replace(new RegExp(`.{${groupSize}}(?=..)`, 'g'), '$& ')
+  return value.match(new RegExp(`.{1,${groupSize}}`, 'g'))?.join(' ') ?? ''
 }
 
 /** `68 2041 7735` */

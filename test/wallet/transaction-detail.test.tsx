@@ -32,7 +32,7 @@ test('Pay again opens a payment to the same pharmacy for the same amount', async
   fireEvent.press(screen.getByRole('button', { name: 'Pay again' }))
 
   expect(
-    await screen.findByRole('button', { name: /^Pay 186,000/ }),
+    await screen.findByText('One hundred eighty-six thousand dong'),
   ).toBeOnTheScreen()
 })
 
