@@ -18,11 +18,14 @@ import { SidePanel } from './side-panel'
 const DESKTOP_MIN_WIDTH = 800
 
 function PhonePreview(): ReactElement {
-  const { isRooted, nfc, biometry, showsTools } = useDeviceStore()
+  const hardwareKey = useDeviceStore(({ isRooted, nfc, biometry }) =>
+    [isRooted, nfc, biometry].join(),
+  )
+  const showsTools = useDeviceStore(state => state.showsTools)
   return (
     <>
       {/* A phone's hardware does not change while the app runs, so a change restarts the app. */}
-      <App key={[isRooted, nfc, biometry].join()} adapters={browserAdapters} />
+      <App key={hardwareKey} adapters={browserAdapters} />
       <CardReaderPanel reader={cardReader} apiUrl={API_URL} />
       {showsTools && <Banner />}
     </>

@@ -9,6 +9,12 @@ div[style*='safe-area-inset'] {
   }
 }
 
+/* A phone never scrolls the whole window to reveal a focused input. */
+#root,
+#root div:has(> [aria-label='Bottom Sheet']) {
+  overflow: clip;
+}
+
 * {
   scrollbar-width: none;
 }

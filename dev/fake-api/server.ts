@@ -3,6 +3,7 @@ import { setupServer } from 'msw/native'
 import { bankCardHandlers } from './bank-cards'
 import { contentHandlers } from './content'
 import { coreHandlers } from './core'
+import { healthCardHandlers } from './health-card'
 import { createNearbyHandlers } from './nearby'
 import { createNotificationHandlers } from './notifications'
 import { pharmacyHandlers } from './pharmacy'
@@ -14,6 +15,7 @@ export const fakeApi = setupServer(
   ...bankCardHandlers,
   ...contentHandlers,
   ...coreHandlers,
+  ...healthCardHandlers,
   ...createNearbyHandlers(),
   ...createNotificationHandlers(),
   ...pharmacyHandlers,
