@@ -42,7 +42,7 @@ function Banner({ payments, onPress }: PaymentBannerProps) {
     <Animated.View
       key={payment.id}
       entering={FadeInUp.duration(200)}
-      style={{ position: 'absolute', top: 0, left: 8, right: 8 }}
+      style={{ position: 'absolute', top: 0, left: 16, right: 16 }}
     >
       <Pressable
         role="button"

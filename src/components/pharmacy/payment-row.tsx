@@ -4,9 +4,10 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import { useTranslation } from 'react-i18next'
 
 import type { PharmacyPayment } from '@src/api/pharmacy'
+import { AmountRow } from '@src/components/amount-row'
+import { Badge, STATUS_FILLS } from '@src/components/badge'
+import { IconCircle } from '@src/components/icon'
 import { useFormatters } from '@src/hooks/use-formatters'
-
-import { MoneyRow } from './money-row'
 
 export const SOURCE_ICONS = {
   wallet: Wallet,
@@ -14,12 +15,20 @@ export const SOURCE_ICONS = {
   bankCard: CreditCard,
 }
 
-/** `NG*** HƯỜNG ••7735`: the mask is shortened so that the payer fits beside an amount. */
 export function formatPayer({
   payerName,
   payerDetail,
 }: PharmacyPayment): string {
-  return payerDetail ? `${payerName} ••${payerDetail.slice(-4)}` : payerName
+  return [payerName, payerDetail].filter(Boolean).join(' · ')
+}
+
+export function PaymentStatusBadge({
+  status,
+}: Pick<PharmacyPayment, 'status'>) {
+  const { t } = useTranslation('pharmacy')
+  return (
+    <Badge fill={STATUS_FILLS[status]} label={t(`payments.status.${status}`)} />
+  )
 }
 
 interface PaymentRowProps {
@@ -33,20 +42,25 @@ export function PaymentRow({
   hasDate = false,
   onPress,
 }: PaymentRowProps) {
-  const { t } = useTranslation('pharmacy')
-  const { formatTime, formatRelativeDateTime } = useFormatters()
+  const { formatMoney, formatSignedMoney, formatTime, formatRelativeDateTime } =
+    useFormatters()
   const time = (hasDate ? formatRelativeDateTime : formatTime)(
     payment.createdAt,
   )
+  const isReversed = payment.status === 'reversed'
   return (
-    <MoneyRow
-      isIncoming
-      icon={SOURCE_ICONS[payment.source]}
-      title={formatPayer(payment)}
+    <AmountRow
+      leading={
+        <IconCircle icon={SOURCE_ICONS[payment.source]} fill="neutral" />
+      }
+      title={payment.payerName}
       subtitle={`${time} · ${payment.reference}`}
-      amount={payment.amount}
-      status={payment.status}
-      statusLabel={t(`payments.status.${payment.status}`)}
+      amountText={(isReversed ? formatMoney : formatSignedMoney)(
+        payment.amount,
+      )}
+      tone={isReversed ? 'secondary' : 'success'}
+      isVoid={isReversed}
+      badge={<PaymentStatusBadge status={payment.status} />}
       onPress={onPress}
     />
   )

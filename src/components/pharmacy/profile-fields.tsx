@@ -86,7 +86,7 @@ function DetailsFields({ control }: SectionFieldsProps) {
         name="details.openingHours"
         label={t('form.openingHours')}
         icon={Clock}
-        placeholder="07:00 – 22:00"
+        placeholder={t('form.openingHoursPlaceholder')}
       />
     </>
   )

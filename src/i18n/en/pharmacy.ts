@@ -142,6 +142,7 @@ export const pharmacy = {
     contactPhone: 'Phone for customers (optional)',
     contactPhoneLabel: 'Phone',
     openingHours: 'Opening hours (optional)',
+    openingHoursPlaceholder: 'For example, 07:00 – 22:00',
     openingHoursLabel: 'Opening hours',
     address: 'Address',
     addressPlaceholder: 'Number, street, ward',

@@ -144,6 +144,7 @@ export const pharmacy: typeof english = {
     contactPhone: 'Số điện thoại liên hệ (không bắt buộc)',
     contactPhoneLabel: 'Điện thoại',
     openingHours: 'Giờ mở cửa (không bắt buộc)',
+    openingHoursPlaceholder: 'Ví dụ: 07:00 – 22:00',
     openingHoursLabel: 'Giờ mở cửa',
     address: 'Địa chỉ',
     addressPlaceholder: 'Số nhà, đường, phường hoặc xã',

@@ -4,16 +4,19 @@ import { View } from 'react-native'
 
 import type { PharmacyPayment } from '@src/api/pharmacy'
 import { AmountText } from '@src/components/amount-text'
-import { Badge, STATUS_FILLS } from '@src/components/badge'
 import { Button } from '@src/components/button'
 import { IconCircle } from '@src/components/icon'
 import { Notice } from '@src/components/notice'
 import { PaymentDetails } from '@src/components/pharmacy/payment-details'
-import { SOURCE_ICONS } from '@src/components/pharmacy/payment-row'
+import {
+  PaymentStatusBadge,
+  SOURCE_ICONS,
+} from '@src/components/pharmacy/payment-row'
 import { QueryContent } from '@src/components/query-content'
 import type { QueryState } from '@src/components/query-state'
 import { Screen } from '@src/components/screen'
 import { DetailSkeleton } from '@src/components/skeleton'
+import { Text } from '@src/components/text'
 
 interface PaymentDetailScreenProps {
   query: QueryState<PharmacyPayment>
@@ -47,15 +50,15 @@ export function PaymentDetailScreen({
           <>
             <View className="items-center gap-2 py-2">
               <IconCircle icon={SOURCE_ICONS[payment.source]} size={56} />
+              <Text variant="heading" className="text-center">
+                {payment.payerName}
+              </Text>
               <AmountText
                 amount={payment.amount}
                 sign={payment.status === 'success' ? '+' : ''}
-                tone={payment.status === 'success' ? 'success' : 'default'}
+                tone={payment.status === 'success' ? 'success' : 'secondary'}
               />
-              <Badge
-                fill={STATUS_FILLS[payment.status]}
-                label={t(`payments.status.${payment.status}`)}
-              />
+              <PaymentStatusBadge status={payment.status} />
             </View>
             {payment.status === 'reversed' && (
               <Notice message={t('payments.reversedHint')} />

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { PharmacyPayout, PharmacyProfile } from '@src/api/pharmacy'
+import { AmountRow } from '@src/components/amount-row'
 import { AmountText } from '@src/components/amount-text'
+import { Badge, STATUS_FILLS } from '@src/components/badge'
 import { EmptyState } from '@src/components/empty-state'
+import { IconCircle } from '@src/components/icon'
 import { Notice } from '@src/components/notice'
 import { PagedList } from '@src/components/paged-list'
-import { MoneyRow } from '@src/components/pharmacy/money-row'
 import { ReceivingAccountRow } from '@src/components/pharmacy/receiving-account-row'
 import type { PagedQueryState } from '@src/components/query-state'
 import { Screen } from '@src/components/screen'
@@ -20,6 +22,7 @@ interface PayoutsScreenProps {
   payouts: PagedQueryState<PharmacyPayout>
   profile: PharmacyProfile | undefined
   balance: number | undefined
+  onOpenPayout: (payout: PharmacyPayout) => void
   onBack: () => void
 }
 
@@ -27,10 +30,11 @@ export function PayoutsScreen({
   payouts,
   profile,
   balance,
+  onOpenPayout,
   onBack,
 }: PayoutsScreenProps) {
   const { t } = useTranslation('pharmacy')
-  const { language } = useFormatters()
+  const { language, formatMoney } = useFormatters()
   const header = (
     <>
       {profile && balance !== undefined && (
@@ -55,15 +59,21 @@ export function PayoutsScreen({
           />
         }
         renderItem={payout => (
-          <MoneyRow
-            icon={Landmark}
+          <AmountRow
+            leading={<IconCircle icon={Landmark} fill="neutral" />}
             title={t('payouts.forDate', {
               date: formatCalendarDate(payout.businessDate, language),
             })}
-            subtitle={`${payout.bankName} ${maskNumber(payout.accountNo)}\n${payout.reference}`}
-            amount={payout.amount}
-            status={payout.status}
-            statusLabel={t(`payouts.status.${payout.status}`)}
+            subtitle={`${payout.bankName} ${maskNumber(payout.accountNo)}`}
+            amountText={formatMoney(payout.amount)}
+            isVoid={payout.status === 'failed'}
+            badge={
+              <Badge
+                fill={STATUS_FILLS[payout.status]}
+                label={t(`payouts.status.${payout.status}`)}
+              />
+            }
+            onPress={() => onOpenPayout(payout)}
           />
         )}
       />

@@ -34,7 +34,7 @@ import { getProvince } from '@src/lib/provinces'
 
 const STATUS_FILLS = {
   pending: 'pending',
-  approved: 'success',
+  approved: 'primary',
   rejected: 'error',
   suspended: 'error',
 } as const
