@@ -63,11 +63,14 @@ test('from Home, a code with an amount takes two taps, the PIN and two blocking 
   await expect(app.getText(/^500,000/)).toBeVisible()
   // Every later GET hangs, so the payment completes only if none of them blocks it.
   const answeredPaths: string[] = []
-  await page.route(`${API_URL}/**`, async route => {
-    if (route.request().method() === 'GET') return
-    answeredPaths.push(new URL(route.request().url()).pathname)
-    await route.continue()
-  })
+  await page.route(
+    url => url.port === new URL(API_URL).port,
+    async route => {
+      if (route.request().method() === 'GET') return
+      answeredPaths.push(new URL(route.request().url()).pathname)
+      await route.continue()
+    },
+  )
 
   await app.tap('Pay QR')
   await app.scanCode(FIXED_AMOUNT_CODE)

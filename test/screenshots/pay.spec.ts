@@ -10,7 +10,6 @@ import {
   PAYMENTS_URL,
   RESOLVE_KEY_URL,
 } from '@test/e2e/support/payments'
-import { API_URL } from '@test/e2e/support/stack'
 
 import { expect, test } from './fixtures'
 
@@ -36,7 +35,7 @@ async function replyWithTransaction(
     sourceRef: '9704 •••• •••• 1234',
     ...overrides,
   })
-  for (const url of [PAYMENTS_URL, `${API_URL}/transactions/${json.id}`]) {
+  for (const url of [PAYMENTS_URL, `**/transactions/${json.id}`]) {
     await page.route(url, route => route.fulfill({ json }))
   }
 }
@@ -117,7 +116,7 @@ test('review, PIN and success', async ({ app, t, capture }) => {
   await capture('success', { isMain: true })
 
   await app.tap(t('common:done'))
-  await app.tap(t('wallet:home.payQr'))
+  await app.tap(t('wallet:payQr'))
   await app.scanCode(FIXED_AMOUNT_CODE)
   await expect(app.getText(t('pay:review.duplicateTitle'))).toBeVisible()
   await capture('review-duplicate')

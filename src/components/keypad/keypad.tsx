@@ -2,14 +2,14 @@ import { clsx } from 'clsx'
 import type { LucideIcon } from 'lucide-react-native'
 import Delete from 'lucide-react-native/icons/delete'
 import { useTranslation } from 'react-i18next'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import { Icon } from '@src/components/icon'
 import { Text } from '@src/components/text'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 import type { Tone } from '@src/theme/tones'
 
 const DIGIT_ROWS = ['123', '456', '789']
-const SHORT_SCREEN_HEIGHT = 700
 
 export interface KeypadKey {
   label: string
@@ -34,7 +34,7 @@ export function Keypad({
   onDelete,
 }: KeypadProps) {
   const { t } = useTranslation('token')
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+  const isShortScreen = useIsShortScreen()
 
   function renderKey({ label, icon, tone, onPress }: KeypadKey) {
     return (

@@ -14,7 +14,7 @@ export const token = {
   wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
   locked: {
     title: 'Your token is locked',
-    message: 'The PIN was wrong 5 times. Your money is safe.',
+    message: 'The PIN was wrong 5 times.\nYour money is safe.',
     countdown: 'You can try again in',
   },
   restriction: {

@@ -16,7 +16,7 @@ export const token: typeof english = {
   wrongPin_other: 'Mã PIN không đúng. Còn {{count}} lần thử.',
   locked: {
     title: 'Token đang tạm khóa',
-    message: 'Mã PIN đã bị nhập sai 5 lần. Tiền của bạn vẫn an toàn.',
+    message: 'Mã PIN đã bị nhập sai 5 lần.\nTiền của bạn vẫn an toàn.',
     countdown: 'Bạn có thể thử lại sau',
   },
   restriction: {

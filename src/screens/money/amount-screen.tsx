@@ -12,6 +12,7 @@ import { type Payee, PayeeCard } from '@src/components/money/payee'
 import { Screen } from '@src/components/screen'
 import { useAmountTexts } from '@src/hooks/use-amount-texts'
 import { useFormatters } from '@src/hooks/use-formatters'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 import {
   appendDigits,
   removeLastDigit,
@@ -49,13 +50,14 @@ export function AmountScreen({
   const { describeBalance, describeViolation } = useAmountTexts()
   const [amount, setAmount] = useState(initialAmount)
   const [note, setNote] = useState(initialNote)
+  const isShortScreen = useIsShortScreen()
   const violation = findAmountViolation(amount, limits)
   // Every amount passes below the minimum while it is typed, so that is a hint, not an error.
   const isBelowMinimum = violation?.kind === 'minimum'
 
   return (
     <Screen
-      title={title ?? t('amount.title')}
+      title={title ?? (isShortScreen && payee ? payee.name : t('amount.title'))}
       onBack={onBack}
       footer={
         <>
@@ -76,7 +78,7 @@ export function AmountScreen({
         </>
       }
     >
-      {payee && <PayeeCard payee={payee} />}
+      {payee && !isShortScreen && <PayeeCard payee={payee} />}
       <View className="grow justify-center gap-2">
         <AmountWithWords amount={amount} />
         <View className="min-h-5">

@@ -56,10 +56,10 @@ export function ScanScreen({
           }
         />
       </View>
-      <View pointerEvents="none" className="flex-row">
+      <View pointerEvents="none" className="z-10 flex-row">
         <View className="flex-1 bg-black/60" />
-        <View className="aspect-square w-[66%] max-w-[280px] items-center justify-center">
-          <View className="absolute -inset-1 z-10">
+        <View className="z-10 aspect-square w-[66%] max-w-[280px] items-center justify-center">
+          <View className="absolute -inset-1">
             {CORNER_CLASSES.map(className => (
               <View
                 key={className}

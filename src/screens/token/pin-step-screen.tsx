@@ -7,6 +7,7 @@ import { IconCircle } from '@src/components/icon'
 import { PinEntry } from '@src/components/keypad/pin-entry'
 import { Screen } from '@src/components/screen'
 import { Text } from '@src/components/text'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 
 interface PinStepScreenProps {
   title: string
@@ -30,10 +31,11 @@ export function PinStepScreen({
   onBack,
 }: PinStepScreenProps) {
   const { t } = useTranslation('token')
+  const isShortScreen = useIsShortScreen()
   return (
     <Screen title={title} onBack={isBusy ? undefined : onBack}>
       <View className="max-h-48 grow items-center justify-end gap-3">
-        <IconCircle icon={KeyRound} size={56} />
+        {!isShortScreen && <IconCircle icon={KeyRound} size={56} />}
         {progress.stepCount > 1 && (
           <Text variant="small" weight="semibold" tone="primary">
             {t('setup.step', progress)}

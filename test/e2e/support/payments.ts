@@ -3,10 +3,9 @@ import type { Page } from '@playwright/test'
 import type { Schemas } from '@src/api/types'
 
 import { callApi, type Customer } from './backend'
-import { API_URL } from './stack'
 
-export const PAYMENTS_URL = `${API_URL}/payments`
-export const RESOLVE_KEY_URL = `${API_URL}/idempotency-keys/*/resolve`
+export const PAYMENTS_URL = '**/payments'
+export const RESOLVE_KEY_URL = '**/idempotency-keys/*/resolve'
 export const FIXED_AMOUNT_CODE =
   'medivi://pay?pharmacy=10000008&amount=186000&note=Don%20thuoc%201042'
 
