@@ -46,6 +46,10 @@ export function getProvinceCenter(province: Province): Coordinates {
   return { lat: province.centreLat, lng: province.centreLng }
 }
 
+export function isMerged(province: Province): boolean {
+  return province.formerProvinces.length > 1
+}
+
 export function getCity(code: string | null): City | undefined {
   return cities.find(city => city.code === code)
 }

@@ -40,7 +40,7 @@ test('acceptance 8: a province search lists the approved pharmacies within 5 km,
 
   await app.tap(/^Province or city/)
   await page.getByLabel('Search by old or new name').fill('da nang')
-  await app.tap('Đà Nẵng')
+  await app.tap(/^Đà Nẵng/)
   await app.tap('5 km')
 
   await expect(app.getText('9 pharmacies within 5 km')).toBeVisible()

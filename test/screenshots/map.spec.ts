@@ -53,6 +53,9 @@ test('province', async ({ app, page, t, capture }) => {
   await app.tap('5 km')
   await capture('province')
 
+  await chooseCity('lao cai', /^Lào Cai/)
+  await capture('border')
+
   await chooseCity('pleiku', /^Pleiku/)
   await expect(app.getText(t('map:results.emptyHint'))).toBeVisible()
   await capture('empty', { isMain: true })

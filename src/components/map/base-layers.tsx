@@ -7,26 +7,15 @@ import { mapColors } from '@src/theme/map-colors'
 interface LayerStyle {
   name: LayerName
   fill: string
-  stroke: string
+  stroke?: string
   /** In pixels. */
-  strokeWidth: number
+  strokeWidth?: number
 }
 
-// In drawing order. Foreign borders are simplified more than Vietnam's, so
-// strokes close the gaps between the two.
+// In drawing order. A polygon has no stroke, which would trace its tile's edge across the sea.
 const LAYER_STYLES: LayerStyle[] = [
-  {
-    name: 'foreignLand',
-    fill: mapColors.foreignLand,
-    stroke: mapColors.foreignLand,
-    strokeWidth: 1,
-  },
-  {
-    name: 'land',
-    fill: mapColors.land,
-    stroke: mapColors.land,
-    strokeWidth: 1,
-  },
+  { name: 'foreignLand', fill: mapColors.foreignLand },
+  { name: 'land', fill: mapColors.land },
   { name: 'islands', fill: 'none', stroke: mapColors.island, strokeWidth: 3 },
 ]
 
@@ -62,7 +51,7 @@ export function BaseLayers({ viewport }: { viewport: Viewport }) {
         height={viewport.height}
         fill={mapColors.sea}
       />
-      {LAYER_STYLES.flatMap(({ name, fill, stroke, strokeWidth }) =>
+      {LAYER_STYLES.flatMap(({ name, fill, stroke, strokeWidth = 0 }) =>
         getTilePaths(name, viewport).map(({ key, path, x, y, scale }) => (
           <Path
             key={`${name}/${key}`}

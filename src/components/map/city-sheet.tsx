@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
-import { type City, searchCities, searchProvinces } from '@src/lib/provinces'
+import {
+  type City,
+  isMerged,
+  searchCities,
+  searchProvinces,
+} from '@src/lib/provinces'
 import { matchesSearch } from '@src/lib/search'
 
 import {
@@ -14,10 +19,8 @@ export function CitySheet(props: RegionChoiceProps) {
   const { t } = useTranslation('map')
 
   function describeCity({ name, formerProvinceName, province }: City) {
-    const isRedundant =
-      province.formerProvinces.length === 1 ||
-      matchesSearch(formerProvinceName, name)
-    return isRedundant
+    if (!isMerged(province)) return province.fullName
+    return matchesSearch(formerProvinceName, name)
       ? undefined
       : t('province.formerName', { name: formerProvinceName })
   }
@@ -25,7 +28,7 @@ export function CitySheet(props: RegionChoiceProps) {
   function getSections(query: string): RegionSection[] {
     const cities = searchCities(query)
     return searchProvinces(query).map(province => ({
-      title: province.fullName,
+      title: isMerged(province) ? province.fullName : undefined,
       data: cities
         .filter(city => city.province === province)
         .map(city => ({

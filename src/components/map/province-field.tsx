@@ -1,7 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getProvince, type Province, searchProvinces } from '@src/lib/provinces'
+import {
+  getProvince,
+  isMerged,
+  type Province,
+  searchProvinces,
+} from '@src/lib/provinces'
 
 import { SelectField } from '../field'
 import { RegionSheet } from './region-sheet'
@@ -22,12 +27,12 @@ export function ProvinceField({
   const { t } = useTranslation('map')
   const [isOpen, setIsOpen] = useState(false)
 
-  function createOption({ code, name, formerProvinces }: Province) {
+  function createOption(province: Province) {
+    const { code, name, formerProvinces } = province
     const names = formerProvinces.map(former => former.name).join(', ')
-    const subtitle =
-      formerProvinces.length > 1
-        ? t('province.mergedFrom', { names })
-        : undefined
+    const subtitle = isMerged(province)
+      ? t('province.mergedFrom', { names })
+      : undefined
     return { code, title: name, subtitle }
   }
 

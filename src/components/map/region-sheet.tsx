@@ -8,7 +8,7 @@ import { View } from 'react-native'
 import { EmptyState } from '../empty-state'
 import { Icon } from '../icon'
 import { ListRow } from '../list-row'
-import { GroupLabel } from '../section'
+import { Divider, GroupLabel } from '../section'
 import { Sheet } from '../sheet'
 import { SearchField } from '../text-field'
 
@@ -96,11 +96,12 @@ function SearchResults({
         renderItem={({ item }) => renderOption(item)}
         renderSectionHeader={({ section }) =>
           section.title ? (
-            <View className="bg-gray-25 px-4 pb-0.5 pt-1.5">
+            <View className="-mb-1 px-4 pt-3">
               <GroupLabel title={section.title} />
             </View>
           ) : null
         }
+        renderSectionFooter={() => <Divider />}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
