@@ -6,9 +6,10 @@ const DEV_CODE = {
   message: 'Production code imports nothing from dev/ or test/.',
 }
 const BARREL_FILES = {
-  regex: '^(lucide-react-native|@expo-google-fonts/inter)$',
+  regex: '^(lucide-react-native|@expo-google-fonts/inter|date-fns)$',
   allowTypeImports: true,
-  message: 'Import one icon or font at a time; the index bundles all of them.',
+  message:
+    'Import one icon, font or function at a time; the index bundles all of them.',
 }
 const AXIOS = { regex: '^axios$', message: 'Only src/api/ imports axios.' }
 const NATIVE_LIBRARIES = {

@@ -9,10 +9,9 @@ div[style*='safe-area-inset'] {
   }
 }
 
-/* A phone never scrolls the whole window to reveal a focused input. */
-#root,
-#root div:has(> [aria-label='Bottom Sheet']) {
-  overflow: clip;
+/* A browser scrolls a sheet's hidden overflow to reveal a focused input; a phone does not. */
+div[style*='overflow: hidden'] {
+  overflow: clip !important;
 }
 
 * {
