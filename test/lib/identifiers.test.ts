@@ -25,6 +25,10 @@ test('shows a stored phone number in national form', () => {
   expect(formatPhone('+84912345678')).toBe('0912 345 678')
 })
 
+test('groups a landline number', () => {
+  expect(formatPhone('02438281234')).toBe('024 3828 1234')
+})
+
 test.each([
   ['Nguyễn Thị Hường', 'TH'],
   ['Lê đức Ánh'.normalize('NFD'), 'ĐÁ'],

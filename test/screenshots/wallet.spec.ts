@@ -172,6 +172,7 @@ test('statement', async ({ app, page, t, capture }) => {
   await capture('statement-filtered')
 
   await app.setDevice({ isOffline: true })
+  await expect(app.getText(t('offline.title'))).toBeVisible()
   await capture('statement-offline')
 })
 
