@@ -66,16 +66,18 @@ export function useCardTap() {
   ) {
     try {
       const completedTap = await tapUntilSettled(request)
-      if (completedTap) {
-        haptics.tap()
-        setStatus('done')
-        await new Promise(resolve => setTimeout(resolve, DONE_DURATION_MS))
-      }
+      if (!completedTap) return null
+      void refreshQueries()
+      haptics.tap()
+      setStatus('done')
+      await new Promise(resolve => setTimeout(resolve, DONE_DURATION_MS))
       return completedTap
+    } catch (error) {
+      // A refusal can change data too: the fifth wrong password locks the card.
+      void refreshQueries()
+      throw error
     } finally {
       setStatus(null)
-      // A refusal changes data too: the fifth wrong password locks the card.
-      void refreshQueries()
     }
   }
 
