@@ -58,11 +58,8 @@ export default function createConfig(): ExpoConfig {
   const variant = readVariant()
   const isDevelopment = variant === 'development'
   const { name, id } = VARIANTS[variant]
-  const {
-    MEDIVI_API_URL,
-    MEDIVI_DOWNLOAD_URL,
-    MEDIVI_BUILD_NUMBER = '1',
-  } = process.env
+  const apiUrl = process.env.MEDIVI_API_URL
+  const buildNumber = process.env.MEDIVI_BUILD_NUMBER ?? '1'
 
   return {
     name,
@@ -81,7 +78,7 @@ export default function createConfig(): ExpoConfig {
     },
     ios: {
       bundleIdentifier: id,
-      buildNumber: MEDIVI_BUILD_NUMBER,
+      buildNumber,
       infoPlist: {
         ...PERMISSION_TEXTS.en,
         CFBundleAllowMixedLocalizations: true,
@@ -91,7 +88,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: id,
-      versionCode: Number(MEDIVI_BUILD_NUMBER),
+      versionCode: Number(buildNumber),
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${ICON_DIRECTORY}/adaptive-icon.png`,
@@ -148,10 +145,13 @@ export default function createConfig(): ExpoConfig {
       ],
     ],
     extra: isDevelopment
-      ? { apiUrl: MEDIVI_API_URL, downloadUrl: 'https://medivi.example/app' }
+      ? { apiUrl, downloadUrl: 'https://medivi.example/app' }
       : {
-          apiUrl: readHttpsUrl('MEDIVI_API_URL', MEDIVI_API_URL),
-          downloadUrl: readHttpsUrl('MEDIVI_DOWNLOAD_URL', MEDIVI_DOWNLOAD_URL),
+          apiUrl: readHttpsUrl('MEDIVI_API_URL', apiUrl),
+          downloadUrl: readHttpsUrl(
+            'MEDIVI_DOWNLOAD_URL',
+            process.env.MEDIVI_DOWNLOAD_URL,
+          ),
         },
   }
 }

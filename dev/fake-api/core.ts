@@ -45,12 +45,19 @@ export function buildTransaction(
     sourceRef: '6820417735',
     destType: 'pharmacy',
     destRef: '10000008',
+    destBankBin: null,
+    pharmacyId: null,
     amount: 186_000,
     fee: 0,
     note: '',
     status: 'success',
     direction: 'out',
     counterpartyName: 'Nhà thuốc Hồng Phúc',
+    counterpartyDetail: null,
+    balanceAfter: null,
+    gatewayRef: null,
+    failureReason: null,
+    expiresAt: null,
     createdAt: '2027-01-10T02:12:00Z',
     ...overrides,
   }
@@ -67,6 +74,6 @@ export const coreHandlers = [
     response(200).json({ items: [], nextCursor: null }),
   ),
   http.get('/transactions/totals', ({ response }) =>
-    response(200).json({ moneyIn: 0, moneyOut: 0 }),
+    response(200).json({ moneyIn: 0, moneyOut: 0, creditCount: 0 }),
   ),
 ]

@@ -14,7 +14,7 @@ export function replyWithError(
   status: number,
   body: ErrorBody,
 ): HttpResponse<never> {
-  return HttpResponse.json(body, { status }) as HttpResponse<never>
+  return HttpResponse.json<ErrorBody>(body, { status }) as HttpResponse<never>
 }
 
 /** The connection drops before any response arrives. */

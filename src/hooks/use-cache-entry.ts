@@ -1,3 +1,4 @@
+import { useAdapters } from '@src/adapters/context'
 import {
   type CacheEntry,
   useQueryCacheStore,
@@ -9,7 +10,7 @@ import { useSessionStore } from '@src/state/session-store'
 export type QueryKey = string | readonly unknown[] | null
 
 interface CacheBinding<Data> {
-  /** Includes the user's ID, so one user never reads another's entry. Null without a session. */
+  /** Null without a session. */
   cacheKey: string | null
   entry: CacheEntry<Data> | undefined
   saveEntry: (data: Data) => void
@@ -21,7 +22,10 @@ export function useCacheEntry<Data>(
   isPersisted: boolean,
 ): CacheBinding<Data> {
   const session = useSessionStore(state => state.session)
-  const cacheKey = session && key ? JSON.stringify([session.userId, key]) : null
+  const { version } = useAdapters().appInfo
+  // One user never reads another's entry, and an updated app never reads an older response shape.
+  const cacheKey =
+    session && key ? JSON.stringify([version, session.userId, key]) : null
   const entry = useQueryCacheStore(entries =>
     cacheKey ? (entries[cacheKey] as CacheEntry<Data>) : undefined,
   )

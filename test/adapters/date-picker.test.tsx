@@ -39,7 +39,7 @@ test("opens on the given day in the phone's time zone", () => {
 test('reports the chosen day whatever its time', () => {
   const onChange = jest.fn()
 
-  openCalendar(onChange).onValueChange({}, new Date(2027, 0, 5, 23, 59))
+  openCalendar(onChange)?.onValueChange({}, new Date(2027, 0, 5, 23, 59))
 
   expect(onChange).toHaveBeenCalledWith('2027-01-05')
 })

@@ -1,14 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto'
 
-import { TOTP } from 'otpauth'
-
 import type { Schemas } from '@src/api/types'
 import type { TokenCredential } from '@src/hooks/use-token-storage'
+import { generateTotpCode, getTotpStep } from '@src/lib/totp'
 
 import { API_URL } from './stack'
 
 export const TEST_PIN = '482913'
-const TIME_STEP_MS = 30_000
 
 interface CallOptions {
   body?: unknown
@@ -109,20 +107,18 @@ export class Customer {
       pin,
       currentPin,
     })
-    this.token = { credential: { deviceId, secret, lastSpentStep: 0 }, pin }
+    this.token = { credential: { deviceId, secret }, pin }
   }
 
   /** Spends the earliest time step that the server still accepts. Each 30 seconds allow three. */
   getConfirmation() {
     if (!this.token) throw new Error(`${this.phone} has no token`)
     const { credential, pin } = this.token
-    const { deviceId, secret, lastSpentStep } = credential
+    const { deviceId, secret, lastSpentStep = 0 } = credential
     // The margin keeps the previous step from expiring while the request is on its way.
-    const earliestStep = Math.floor((Date.now() + 5_000) / TIME_STEP_MS) - 1
+    const earliestStep = getTotpStep(Date.now() + 5_000) - 1
     credential.lastSpentStep = Math.max(earliestStep, lastSpentStep + 1)
-    const totpCode = new TOTP({ secret }).generate({
-      timestamp: credential.lastSpentStep * TIME_STEP_MS,
-    })
+    const totpCode = generateTotpCode(secret, credential.lastSpentStep)
     return { deviceId, pin, totpCode }
   }
 }

@@ -13,6 +13,7 @@ import {
   writeCacheEntry,
 } from '@src/state/query-cache-store'
 import { useSessionStore } from '@src/state/session-store'
+import { createFakeAdapters } from '@test/fakes/adapters'
 import { createWrapper } from '@test/support/render'
 
 const PAGES: Record<string, { items: number[]; nextCursor: string | null }> = {
@@ -71,6 +72,21 @@ describe('useQuery', () => {
         session: { token: 'other-token', userId: 'other' },
       }),
     )
+
+    expect(result.current.data).toBeUndefined()
+  })
+
+  test('does not return a response that an earlier app version stored', async () => {
+    const firstRun = await renderLoadedQuery(() =>
+      useQuery('key', async () => 'old shape'),
+    )
+    firstRun.unmount()
+    const adapters = createFakeAdapters()
+    adapters.appInfo.version = '2.0.0'
+
+    const { result } = renderHook(() => useQuery('key', neverAnswer), {
+      wrapper: createWrapper(adapters),
+    })
 
     expect(result.current.data).toBeUndefined()
   })
