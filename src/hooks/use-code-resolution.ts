@@ -7,7 +7,7 @@ import { resolveQrPayload } from '@src/api/payments'
 import { getRouteAfterPharmacy, usePayFlow } from '@src/state/pay-flow'
 import { useScannedTransferStore } from '@src/state/scanned-transfer'
 
-export interface CodeInput {
+interface CodeInput {
   payload: string
   /** `link` is a code from another screen or app, whose route is replaced by the next step. */
   origin: 'camera' | 'keyboard' | 'link'
@@ -15,7 +15,7 @@ export interface CodeInput {
   initialAmount?: number
 }
 
-export interface CodeFailure {
+interface CodeFailure {
   input: CodeInput
   message: string
   isUnsupported: boolean

@@ -87,6 +87,7 @@ export function useMoneySubmission({ onDone }: { onDone?: () => void } = {}) {
     sheetProps: token.sheetProps,
     error: token.error,
     errorMessage: token.errorMessage,
+    clearError: token.clearError,
     transaction: result?.transaction,
     resultProps: result && { ...result, onRetry: () => setSent(undefined) },
   }

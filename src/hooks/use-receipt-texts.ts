@@ -22,7 +22,7 @@ export function useReceiptTexts() {
     const isOutgoing = transaction.direction === 'out'
     const sourceLabel =
       transaction.source === 'wallet'
-        ? t('transactions:accounts.wallet')
+        ? t('review.wallet')
         : getSourceLabel(transaction)
     return {
       title:
@@ -47,7 +47,7 @@ export function useReceiptTexts() {
           label: t('result.paidWith'),
           value: isOutgoing ? sourceLabel : undefined,
         },
-        { label: t('review.note'), value: transaction.note },
+        { label: t('transactions:detail.note'), value: transaction.note },
       ].filter(row => row.value),
     }
   }

@@ -151,6 +151,7 @@ export function useTokenConfirmation() {
   return {
     confirm,
     sheetProps,
+    clearError: () => setError(undefined),
     error: isApiError(error) ? error : undefined,
     errorMessage: error === undefined ? undefined : getErrorMessage(error),
   }

@@ -20,10 +20,14 @@ export function removeLastDigit(amount: number): number {
 }
 
 /** Completes a short `amount` with zeros (25 to 25,000), within `limits`. */
-export function suggestAmounts(amount: number, limits: AmountLimits): number[] {
+export function suggestAmounts(
+  amount: number,
+  limits: AmountLimits,
+  defaults = DEFAULT_SUGGESTIONS,
+): number[] {
   const candidates =
     amount > 0 && amount < 1_000
       ? SUGGESTION_MULTIPLIERS.map(multiplier => amount * multiplier)
-      : DEFAULT_SUGGESTIONS
+      : defaults
   return candidates.filter(candidate => !findAmountViolation(candidate, limits))
 }

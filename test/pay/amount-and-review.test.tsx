@@ -128,6 +128,16 @@ describe('review', () => {
     },
   )
 
+  test('a short balance can be paid from another source', async () => {
+    scriptWallet({ balance: 100_000 })
+    await scanFromHome()
+
+    await pressButton('Change how you pay')
+    fireEvent.press(screen.getByRole('radio', { name: /New bank card/ }))
+
+    expect(screen.getByRole('button', { name: PAY_BUTTON })).toBeEnabled()
+  })
+
   test('going offline disables the payment', async () => {
     const { adapters } = await scanFromHome()
     await screen.findByRole('button', { name: PAY_BUTTON })

@@ -8,7 +8,7 @@ import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
 import { useRefreshQueries } from '@src/hooks/use-query'
 import { parseAmount } from '@src/lib/amount-input'
 import { PayStatusScreen } from '@src/screens/pay/pay-status-screen'
-import { CameraDeniedScreen } from '@src/screens/pay/pharmacy-code-screen'
+import { PharmacyCodeScreen } from '@src/screens/pay/pharmacy-code-screen'
 import { ScanScreen } from '@src/screens/pay/scan-screen'
 import { useIsOffline } from '@src/state/connectivity-store'
 
@@ -57,7 +57,13 @@ function LinkedCode({
   )
   useEffect(() => void resolveLink(), [])
 
-  return <PayStatusScreen reason={failure?.message} onClose={router.back} />
+  return (
+    <PayStatusScreen
+      reason={failure?.message}
+      onRetry={failure && (() => resolveCode(failure.input))}
+      onClose={router.back}
+    />
+  )
 }
 
 function Scanner() {
@@ -69,12 +75,12 @@ function Scanner() {
 
   if (permission.status === 'denied') {
     return (
-      <CameraDeniedScreen
+      <PharmacyCodeScreen
         isSubmitting={isResolving}
         errorMessage={failure?.message}
         onSubmit={payload => resolveCode({ payload, origin: 'keyboard' })}
         onOpenSettings={openSettings}
-        onClose={router.back}
+        onBack={router.back}
       />
     )
   }

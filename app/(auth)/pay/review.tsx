@@ -40,6 +40,16 @@ export default function PayReviewRoute() {
     )
   }
 
+  function selectSource(id: string) {
+    submission.clearError()
+    setSourceId(id)
+  }
+
+  function openTopUp(shortfall: number) {
+    submission.clearError()
+    router.push(`/bank-card/top-up?amount=${shortfall}&returnTo=payment`)
+  }
+
   const { pharmacy, amount, note, qrPayload } = draft
   const order = { pharmacyCode: pharmacy.code, amount, note, qrPayload }
   return (
@@ -64,14 +74,7 @@ export default function PayReviewRoute() {
           onChangeSource={
             sources.length > 1 ? () => setIsChoosingSource(true) : undefined
           }
-          onTopUp={
-            source === sources[0]
-              ? shortfall =>
-                  router.push(
-                    `/bank-card/top-up?amount=${shortfall}&returnTo=payment`,
-                  )
-              : undefined
-          }
+          onTopUp={source === sources[0] ? openTopUp : undefined}
           onSubmit={() =>
             submission.submit({
               summary: t('review.summary', {
@@ -93,7 +96,7 @@ export default function PayReviewRoute() {
         isOpen={isChoosingSource}
         sources={sources}
         selectedId={source.id}
-        onSelect={setSourceId}
+        onSelect={selectSource}
         onClose={() => setIsChoosingSource(false)}
       />
       <TokenSheet {...submission.sheetProps} />

@@ -56,7 +56,7 @@ export function PinEntry({
             {subtitle}
           </Text>
         ) : null}
-        <View className="h-14 justify-center">
+        <View className="mt-2 h-10 justify-center">
           {isBusy ? (
             <ActivityIndicator
               aria-label={t('keypad.checking')}
@@ -66,7 +66,9 @@ export function PinEntry({
             <PinDots filledCount={digits.length} />
           )}
         </View>
-        <ErrorMessage message={errorMessage} isCentered />
+        <View className="min-h-5">
+          <ErrorMessage message={errorMessage} isCentered />
+        </View>
         {children}
       </View>
       <Keypad

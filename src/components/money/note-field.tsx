@@ -1,11 +1,14 @@
+import { clsx } from 'clsx'
 import PencilLine from 'lucide-react-native/icons/pencil-line'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Pressable } from 'react-native'
 
 import { Button } from '@src/components/button'
-import { SelectField } from '@src/components/field'
+import { getFieldBoxClassName } from '@src/components/field'
 import { Icon } from '@src/components/icon'
 import { Sheet } from '@src/components/sheet'
+import { Text } from '@src/components/text'
 import { TextField } from '@src/components/text-field'
 
 const MAX_NOTE_LENGTH = 140
@@ -17,9 +20,10 @@ interface NoteFieldProps {
 
 /** Edits the note in a sheet, so that the system keyboard and the keypad never share the screen. */
 export function NoteField({ note, onChange }: NoteFieldProps) {
-  const { t } = useTranslation(['pay', 'common'])
+  const { t } = useTranslation(['pay', 'transactions', 'common'])
   const [isEditing, setIsEditing] = useState(false)
   const [text, setText] = useState(note)
+  const label = t('transactions:detail.note')
   const isTooLong = text.length > MAX_NOTE_LENGTH
 
   function closeSheet() {
@@ -29,14 +33,21 @@ export function NoteField({ note, onChange }: NoteFieldProps) {
 
   return (
     <>
-      <SelectField
-        isLabelHidden
-        label={t('review.note')}
-        placeholder={t('amount.addNote')}
-        value={note || undefined}
-        leading={<Icon icon={PencilLine} tone="secondary" />}
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${note || t('amount.addNote')}`}
+        className={clsx(getFieldBoxClassName(false), 'active:bg-gray-25')}
         onPress={() => setIsEditing(true)}
-      />
+      >
+        <Icon icon={PencilLine} tone="secondary" />
+        <Text
+          tone={note ? 'default' : 'secondary'}
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {note || t('amount.addNote')}
+        </Text>
+      </Pressable>
       <Sheet
         isOpen={isEditing}
         title={t('amount.addNote')}
@@ -45,7 +56,8 @@ export function NoteField({ note, onChange }: NoteFieldProps) {
         <TextField
           autoFocus
           isLabelHidden
-          label={t('review.note')}
+          label={label}
+          placeholder={t('amount.notePlaceholder')}
           value={text}
           characterLimit={MAX_NOTE_LENGTH}
           errorMessage={

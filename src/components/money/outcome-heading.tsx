@@ -13,7 +13,7 @@ import { colors } from '@src/theme/colors'
 
 const STYLES = {
   checking: {
-    Glyph: ActivityIndicator,
+    Glyph: null,
     halo: 'bg-primary-50',
     disc: 'bg-primary-500',
   },
@@ -52,7 +52,11 @@ export function OutcomeHeading({
               disc,
             )}
           >
-            <Glyph size={36} color={colors.white} />
+            {Glyph ? (
+              <Glyph size={36} color={colors.white} />
+            ) : (
+              <ActivityIndicator size="large" color={colors.white} />
+            )}
           </View>
         </View>
       </Animated.View>

@@ -26,6 +26,8 @@ interface AmountScreenProps {
   limits: AmountLimits
   initialAmount?: number
   initialNote?: string
+  /** Replaces the amounts that are suggested before any input. */
+  suggestions?: number[]
   hasNote?: boolean
   submitLabel?: string
   blockedReason?: string
@@ -39,6 +41,7 @@ export function AmountScreen({
   limits,
   initialAmount = 0,
   initialNote = '',
+  suggestions,
   hasNote = false,
   submitLabel,
   blockedReason,
@@ -95,7 +98,7 @@ export function AmountScreen({
           )}
         </View>
         <View className="min-h-11 flex-row flex-wrap justify-center gap-x-2">
-          {suggestAmounts(amount, limits).map(suggestion => (
+          {suggestAmounts(amount, limits, suggestions).map(suggestion => (
             <Chip
               key={suggestion}
               label={formatNumber(suggestion)}

@@ -66,7 +66,7 @@ export function ReviewScreen({
   onSubmit,
   onBack,
 }: ReviewScreenProps) {
-  const { t } = useTranslation('pay')
+  const { t } = useTranslation(['pay', 'transactions'])
   const { formatMoney } = useFormatters()
   const { describeViolation } = useAmountTexts()
   const { balance } = source.limits
@@ -124,8 +124,11 @@ export function ReviewScreen({
           isPlain
           rows={[
             ...rows,
-            { label: t('review.note'), value: note },
-            { label: t('review.fee'), value: t('review.free') },
+            { label: t('transactions:detail.note'), value: note },
+            {
+              label: t('transactions:detail.fee'),
+              value: t('transactions:detail.free'),
+            },
             {
               label: t('review.balanceAfter'),
               value:

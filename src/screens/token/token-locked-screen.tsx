@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Screen } from '@src/components/screen'
 import { TokenLockedPanel } from '@src/components/token/token-notices'
@@ -13,7 +14,9 @@ export function TokenLockedScreen({
   const { t } = useTranslation('token')
   return (
     <Screen title={t('title')} onBack={onBack}>
-      <TokenLockedPanel lockSeconds={lockSeconds} />
+      <View className="pt-12">
+        <TokenLockedPanel lockSeconds={lockSeconds} />
+      </View>
     </Screen>
   )
 }
