@@ -35,6 +35,7 @@ const NAME_CORRECTIONS = {
   'Tra Que Vegetable Village': null,
   'Yên Phụ': null, // Its position is 2 km off.
 }
+const HOUSING_ESTATE = /^(Vinhomes|Ecopark)/
 const ADMINISTRATIVE_PREFIX = /^(thị trấn|thị xã|thành phố|huyện|xã) /iu
 
 function normalizeName(sourceName) {
@@ -82,7 +83,7 @@ function readTowns() {
       minZoom: getPopulation(city) >= 20_000 ? 8 : 9,
       isMajor: false,
     }))
-    .filter(town => town.name !== null)
+    .filter(town => town.name !== null && !HOUSING_ESTATE.test(town.name))
 }
 
 /** Returns the place labels, in descending priority. */

@@ -78,7 +78,7 @@ export function CoordinatePicker({
               onRetry={draft.locate}
             />
           ) : (
-            <Notice message={t('picker.instructions')} />
+            error === 'empty' && <Notice message={t('picker.instructions')} />
           )}
         </View>
       </View>
@@ -93,7 +93,7 @@ export function CoordinatePicker({
         <TextField
           canPaste
           label={t('picker.coordinates')}
-          placeholder="21.02850, 105.85420"
+          placeholder={t('picker.example')}
           value={draft.text}
           hint={
             draft.coordinates

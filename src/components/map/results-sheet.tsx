@@ -68,6 +68,10 @@ export function ResultsSheet({
     () => [collapsedHeight, expandedHeight],
     [collapsedHeight, expandedHeight],
   )
+  // The library lays the content out at the expanded height, but a list must know its visible height.
+  const hiddenHeight = headingProps.isExpanded
+    ? 0
+    : expandedHeight - collapsedHeight
   return (
     <HeadingContext value={<Heading {...headingProps} />}>
       <BottomSheet
@@ -81,7 +85,9 @@ export function ResultsSheet({
         backgroundStyle={sheetStyles.background}
         onChange={index => headingProps.onExpandedChange(index === 1)}
       >
-        <View className="flex-1">{children}</View>
+        <View className="flex-1" style={{ paddingBottom: hiddenHeight }}>
+          {children}
+        </View>
       </BottomSheet>
     </HeadingContext>
   )

@@ -22,7 +22,8 @@ const COUNTRY_REGION: MapRegion = {
   center: { lat: 15.5, lng: 109.5 },
   radiusKm: 900,
 }
-const COLLAPSED_SHEET_RATIO = 0.36
+/** The collapsed sheet's share of the height. An error needs room for its Retry button. */
+const SHEET_RATIOS = { results: 0.36, error: 0.48 }
 const CONTROLS_MARGIN = 8
 
 interface MapScreenProps {
@@ -74,7 +75,11 @@ export function MapScreen({
   const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height)
   const [controlsHeight, setControlsHeight] = useState(0)
   const controlsBottom = controlsTop + controlsHeight
-  const collapsedHeight = Math.round(screenHeight * COLLAPSED_SHEET_RATIO)
+  const hasError =
+    !query.data && (query.isOffline || query.errorMessage !== undefined)
+  const collapsedHeight = Math.round(
+    screenHeight * SHEET_RATIOS[hasError ? 'error' : 'results'],
+  )
   const expandedHeight = screenHeight - controlsBottom - CONTROLS_MARGIN
 
   function openPharmacy(pharmacy: NearbyPharmacy) {
@@ -144,7 +149,6 @@ export function MapScreen({
           ref={listRef}
           query={query}
           header={listHeader}
-          bottomInset={isListExpanded ? 0 : expandedHeight - collapsedHeight}
           renderItem={pharmacy => (
             <PharmacyRow
               pharmacy={pharmacy}
