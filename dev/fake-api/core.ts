@@ -70,10 +70,23 @@ export const coreHandlers = [
   http.get('/me', ({ response }) => response(200).json(buildUser())),
   http.patch('/me', ({ response }) => response(200).json(buildUser())),
   http.get('/wallet', ({ response }) => response(200).json(buildWallet())),
+  http.get('/wallet/top-up', ({ response }) =>
+    response(200).json({
+      bankBin: '970436',
+      bankName: 'Vietcombank',
+      accountNo: '0011004455667',
+      holderName: 'CONG TY MEDIVI',
+      transferNote: buildWallet().accountNo,
+      qrPayload: '00020101021138',
+    }),
+  ),
   http.get('/transactions', ({ response }) =>
     response(200).json({ items: [], nextCursor: null }),
   ),
   http.get('/transactions/totals', ({ response }) =>
     response(200).json({ moneyIn: 0, moneyOut: 0, creditCount: 0 }),
+  ),
+  http.get('/transactions/{id}', ({ params, response }) =>
+    response(200).json(buildTransaction({ id: params.id })),
   ),
 ]
