@@ -8,6 +8,11 @@ import { type Fill, fills } from '@src/theme/tones'
 import { IconCircle } from './icon'
 import { Text } from './text'
 
+function getInitialsVariant(size: number) {
+  if (size > 64) return 'title'
+  return size > 48 ? 'heading' : 'small'
+}
+
 interface AvatarProps {
   name: string | null | undefined
   size?: number
@@ -28,7 +33,7 @@ export function Avatar({ name, size = 40, fill = 'neutral' }: AvatarProps) {
       style={{ width: size, height: size }}
     >
       <Text
-        variant={size > 48 ? 'heading' : 'small'}
+        variant={getInitialsVariant(size)}
         weight="semibold"
         tone={fills[fill].tone}
         allowFontScaling={false}

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { useFormatters } from '@src/hooks/use-formatters'
 
+import { LinkButton } from './button'
 import { Card } from './card'
 import { ProgressBar } from './progress-bar'
 import { Text } from './text'
@@ -12,16 +13,28 @@ interface LimitCardProps {
   limit: number
   /** How much of a periodic limit is spent. */
   usage?: { label: string; amount: number }
+  /** Adds a Change action. */
+  onChange?: () => void
 }
 
-export function LimitCard({ label, limit, usage }: LimitCardProps) {
-  const { t } = useTranslation('wallet')
+export function LimitCard({ label, limit, usage, onChange }: LimitCardProps) {
+  const { t } = useTranslation(['wallet', 'common'])
   const { formatMoney } = useFormatters()
   return (
     <Card className="gap-3">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text weight="medium">{label}</Text>
-        <Text weight="semibold">{formatMoney(limit)}</Text>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+          <Text weight="medium">{label}</Text>
+          <Text weight="semibold">{formatMoney(limit)}</Text>
+        </View>
+        {onChange && (
+          <LinkButton
+            label={t('common:change')}
+            accessibilityLabel={`${t('common:change')}: ${label}`}
+            className="-my-3"
+            onPress={onChange}
+          />
+        )}
       </View>
       {usage && (
         <>

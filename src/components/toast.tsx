@@ -46,13 +46,10 @@ export function ToastHost() {
   if (!toast) return null
   return (
     <View
-      className="absolute inset-x-4 items-center"
+      className="absolute inset-x-4"
       style={{ top: insets.top + HEADER_HEIGHT, pointerEvents: 'none' }}
     >
-      <Animated.View
-        entering={FadeIn.duration(150)}
-        style={{ maxWidth: '100%' }}
-      >
+      <Animated.View entering={FadeIn.duration(150)}>
         <View className="flex-row items-center gap-2 rounded-card bg-gray-900 px-4 py-3">
           <Icon icon={TOAST_KINDS[toast.kind].icon} tone="inverse" />
           <Text

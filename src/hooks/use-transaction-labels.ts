@@ -33,7 +33,10 @@ export function useTransactionLabels() {
 
   /** The other party's name, or the other account when the money stays with the user. */
   function getTitle(transaction: Transaction): string {
-    const { type, direction, counterpartyName } = transaction
+    const { type, direction, destType, counterpartyName } = transaction
+    // A national ID has no name to look up.
+    if (destType === 'nationalId' && direction === 'out')
+      return getDestinationLabel(transaction)
     const hasOtherParty =
       type === 'pay' || type === 'transfer' || type === 'cardWithdraw'
     if (hasOtherParty && counterpartyName) return counterpartyName

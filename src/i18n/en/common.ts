@@ -1,6 +1,7 @@
 export const common = {
   back: 'Back',
   cancel: 'Cancel',
+  change: 'Change',
   clear: 'Clear',
   close: 'Close',
   confirm: 'Confirm',

@@ -3,6 +3,7 @@ import type { common as english } from '../en/common'
 export const common: typeof english = {
   back: 'Quay lại',
   cancel: 'Hủy',
+  change: 'Đổi',
   clear: 'Xóa',
   close: 'Đóng',
   confirm: 'Xác nhận',

@@ -56,7 +56,7 @@ export const transactions: typeof english = {
   },
   pending: {
     claimTitle: 'Đang chờ người nhận',
-    claim: 'Tiền được tạm giữ đến khi người nhận xác minh số CCCD trên Medivi.',
+    claim: 'Tiền được tạm giữ đến khi người nhận xác thực số CCCD trên Medivi.',
     claimDeadline:
       'Nếu đến {{time}} chưa có người nhận, tiền sẽ được hoàn về ví của bạn.',
     gatewayTitle: 'Đang chờ thanh toán thẻ',

@@ -160,7 +160,7 @@ function HomeHeader({
         {unreadCount > 0 && (
           <View
             aria-hidden
-            className="absolute right-0.5 top-0.5 h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-primary-50 bg-error-600 px-1"
+            className="absolute -right-0.5 -top-0.5 h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-primary-50 bg-error-600 px-1"
             style={{ pointerEvents: 'none' }}
           >
             <Text
