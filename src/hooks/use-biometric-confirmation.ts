@@ -3,7 +3,13 @@ import { useCallback, useState } from 'react'
 
 import type { BiometryType } from '@src/adapters/biometry'
 import { useAdapters } from '@src/adapters/context'
+import { getErrorMessage } from '@src/api/errors'
+import { showToast } from '@src/components/toast'
 import { useTokenStorage } from '@src/hooks/use-token-storage'
+
+function showFailure(error: unknown): void {
+  showToast(getErrorMessage(error), 'error')
+}
 
 /** The setting that keeps the PIN behind the phone's face or fingerprint check. */
 export function useBiometricConfirmation() {
@@ -24,10 +30,9 @@ export function useBiometricConfirmation() {
     type,
     isEnabled,
     /** The server must have accepted `pin`: a wrong one would lock the token unseen. */
-    enable: async (pin: string) => setIsEnabled(await storage.savePin(pin)),
-    async disable() {
-      await storage.removePin()
-      setIsEnabled(false)
-    },
+    enable: (pin: string) =>
+      storage.savePin(pin).then(setIsEnabled, showFailure),
+    disable: () =>
+      storage.removePin().then(() => setIsEnabled(false), showFailure),
   }
 }

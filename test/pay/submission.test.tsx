@@ -11,6 +11,7 @@ import {
 } from '@dev/fake-api/http'
 import { fakeApi } from '@dev/fake-api/server'
 import type { Schemas } from '@src/api/types'
+import { useSessionStore } from '@src/state/session-store'
 import { saveSubmission } from '@src/state/unresolved-submission'
 import { scanCode } from '@test/fakes/adapters'
 import { renderApp, restartApp, TEST_SESSION } from '@test/support/render'
@@ -257,6 +258,30 @@ describe('the outcome is unknown', () => {
     await screen.findByText('Payment successful')
     expect(resolvedKeys[0]).toBe(requests[0].idempotencyKey)
     expect(await AsyncStorage.getItem(STORAGE_KEY)).toBeNull()
+  })
+
+  test('a session that ends while waiting shows the result after the next sign-in', async () => {
+    scriptPayments(dropConnection)
+    fakeApi.use(
+      http.post('/idempotency-keys/{key}/resolve', () =>
+        replyWithError(401, {
+          code: 'invalid_session',
+          message: 'Sign in again.',
+        }),
+      ),
+    )
+    const { getPathname } = await scanFromHome()
+    await confirmPayment()
+    await waitFor(() => expect(getPathname()).toBe('/sign-in'))
+
+    scriptResolution(buildTransaction())
+    await act(async () =>
+      useSessionStore.setState({
+        session: { ...TEST_SESSION, token: 'new-token' },
+      }),
+    )
+
+    expect(await screen.findByText('Payment successful')).toBeOnTheScreen()
   })
 
   test("another user's stored key is left alone", async () => {
