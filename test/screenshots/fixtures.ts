@@ -24,6 +24,13 @@ export const test = base.extend<{ capture: Capture }>({
       await page.screenshot({ path: path.join(directory, `${name}.png`) })
     }
 
+    // The safe area follows a resize, and a sheet reads it only at the next layout.
+    async function resizeViewport({ width, height }: typeof SMALL_VIEWPORT) {
+      await page.setViewportSize({ width, height: height + 1 })
+      await page.waitForTimeout(SETTLE_MS)
+      await page.setViewportSize({ width, height })
+    }
+
     await use(async (name, { isMain = false } = {}) => {
       await saveScreenshot(name)
       if (!isMain || !viewport) return
@@ -32,9 +39,9 @@ export const test = base.extend<{ capture: Capture }>({
       await saveScreenshot(`${name}.large-text`)
       await style.evaluate((element: HTMLElement) => element.remove())
 
-      await page.setViewportSize(SMALL_VIEWPORT)
+      await resizeViewport(SMALL_VIEWPORT)
       await saveScreenshot(`${name}.small`)
-      await page.setViewportSize(viewport)
+      await resizeViewport(viewport)
     })
   },
 })
