@@ -64,9 +64,9 @@ test("a pin scrolls its row into view, and the row leads to the pharmacy's payme
   page,
 }) => {
   await app.signIn(await createCustomer({ balance: 100_000 }), '/map')
-  const name = 'Nhà thuốc Số 9'
+  // The farthest pharmacy within 3 km of the preview's position.
+  const name = 'Nhà thuốc Bảo An'
   const row = getRows(page).filter({ hasText: name })
-  await page.getByRole('tab', { name: 'Province' }).click()
 
   await app.tap(`Pin: ${name}`)
 
