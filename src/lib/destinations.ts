@@ -1,7 +1,7 @@
 import type { Destination, DestinationType } from '@src/api/transfers'
 import type { Schemas } from '@src/api/types'
 
-import { groupDigits } from './identifiers'
+import { formatWalletNumber, groupDigits } from './identifiers'
 
 /** A destination as a form holds it, whatever its type. */
 export interface DestinationInput {
@@ -63,5 +63,6 @@ export function getRepeatableDestination({
   destBankBin,
 }: StoredDestination): DestinationInput | undefined {
   if (destType === 'pharmacy' || destType === 'bankCard') return undefined
-  return { type: destType, number: destRef, bankBin: destBankBin ?? undefined }
+  const number = destType === 'wallet' ? formatWalletNumber(destRef) : destRef
+  return { type: destType, number, bankBin: destBankBin ?? undefined }
 }

@@ -35,6 +35,8 @@ test('destinations', async ({ app, page, t, capture }) => {
   await capture('destination', { isMain: true })
 
   await app.setDevice({ isOffline: true })
+  await expect(app.getText(t('common:offline.badge'))).toBeVisible()
+  await expect(app.getText(t('transfer:recent.title'))).toBeVisible()
   await capture('destination-offline')
 })
 

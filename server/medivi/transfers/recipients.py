@@ -35,7 +35,7 @@ from medivi.wallets.holders import build_wallet_destination, find_holder, get_ma
 from medivi.wallets.models import Wallet
 
 _WALLET_NUMBER_LENGTH = 10
-_NATIONAL_ID_NAME = LocalizedText(en="ID number {number}", vi="Số CCCD {number}")
+_NATIONAL_ID_NAME = LocalizedText(en="ID number {number}", vi="CCCD {number}")
 
 
 @dataclass(frozen=True)

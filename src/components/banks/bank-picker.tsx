@@ -51,7 +51,7 @@ export function BankPicker({
       <SelectField
         label={t('bank.label')}
         placeholder={t('bank.placeholder')}
-        value={selectedBank?.name}
+        value={selectedBank?.name ?? (banks.data && value)}
         leading={selectedBank && <Monogram text={selectedBank.monogram} />}
         onPress={() => setIsOpen(true)}
         {...fieldProps}

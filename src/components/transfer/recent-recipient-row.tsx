@@ -26,8 +26,8 @@ export function RecentRecipientRow({
 
   return (
     <ListRow
-      title={name ?? number}
-      subtitle={name ? `${bankName ?? typeName} · ${number}` : typeName}
+      title={name ?? `${typeName} ${number}`}
+      subtitle={name ? `${bankName ?? typeName} · ${number}` : undefined}
       leading={
         name ? (
           <Avatar name={name} />

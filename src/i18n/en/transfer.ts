@@ -25,7 +25,7 @@ export const transfer = {
       hint: 'Any Vietnamese bank',
       title: 'To bank account',
       field: 'Account number',
-      arrival: 'Usually within a minute',
+      arrival: 'In about a minute',
       holder: 'Account holder',
       help: "Check the name carefully. Money sent to a bank can't be taken back.",
     },
@@ -34,7 +34,7 @@ export const transfer = {
       hint: 'Domestic ATM card',
       title: 'To bank card',
       field: 'Card number',
-      arrival: 'Usually within a minute',
+      arrival: 'In about a minute',
       holder: 'Card holder',
       help: 'Use an ATM card whose number starts with 9704. Medivi never saves the full number.',
     },
@@ -43,7 +43,7 @@ export const transfer = {
       hint: 'Held for up to 7 days until claimed',
       title: 'To ID number',
       field: 'ID number',
-      arrival: 'When the ID is verified',
+      arrival: 'Once ID is verified',
     },
   },
   recent: {
@@ -57,7 +57,7 @@ export const transfer = {
     search: 'Search by name',
     required: 'Choose a bank.',
     noMatchTitle: 'No bank found',
-    noMatchHint: 'Check the spelling, or try its short name, such as VCB.',
+    noMatchHint: 'Try its short name, such as VCB.',
     useLetters: 'The account number has letters',
     useDigits: 'Use the number keypad',
   },
@@ -69,7 +69,7 @@ export const transfer = {
   nationalId: {
     placeholder: '12 digits on the ID card',
     repeat: 'Enter the ID number again',
-    repeatRequired: 'Enter the number once more, so that a slip is caught.',
+    repeatRequired: 'Enter the number once more.',
     mismatch: "The two numbers don't match.",
     stepsTitle: 'How it works',
     steps: {
@@ -77,7 +77,7 @@ export const transfer = {
       claim: 'The recipient verifies their ID in Medivi and receives it.',
       refund: "If they haven't after 7 days, it returns to your wallet.",
     },
-    noLookup: "We can't show a name for an ID number. Check every digit.",
+    noLookup: "We can't show a name, so check every digit.",
   },
   scanned: {
     notPharmacyTitle: 'Not a registered pharmacy',
