@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod'
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -39,7 +39,7 @@ export function useProfileForm(
   const isOffline = useIsOffline()
   const { control, formState, getValues, trigger } = useForm({
     defaultValues: getProfileFormValues(profile),
-    resolver: zodResolver(createProfileSchema(t)),
+    resolver: standardSchemaResolver(createProfileSchema(t)),
     mode: 'onChange',
   })
   const bankAccount = useBankAccountForm(profile?.receivingAccount)

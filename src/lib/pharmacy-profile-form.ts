@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next'
-import { z } from 'zod'
+// Metro does not tree-shake, and the v4 entry bundles every locale.
+import { z } from 'zod/v3'
 
 import type { PharmacyProfile } from '@src/api/pharmacy'
 

@@ -10,8 +10,6 @@ import { Text } from '@src/components/text'
 import { useAnnouncement } from '@src/hooks/use-announcement'
 import { useFormatters } from '@src/hooks/use-formatters'
 
-import { formatPayer } from './payment-row'
-
 interface PaymentBannerProps {
   /** The payments that have just arrived, newest first. */
   payments: PharmacyPayment[]
@@ -60,7 +58,7 @@ function Banner({ payments, onPress }: PaymentBannerProps) {
             {title}
           </Text>
           <Text variant="small" tone="inverse">
-            {`${formatPayer(payment)} · ${payment.reference}`}
+            {`${payment.payerName} · ${payment.reference}`}
           </Text>
           {earlierPayments.length > 0 && (
             <Text variant="small" weight="semibold" tone="inverse">

@@ -4,8 +4,6 @@ import type { PharmacyPayment } from '@src/api/pharmacy'
 import { DetailRows } from '@src/components/detail-rows'
 import { useFormatters } from '@src/hooks/use-formatters'
 
-import { formatPayer } from './payment-row'
-
 export function PaymentDetails({ payment }: { payment: PharmacyPayment }) {
   const { t } = useTranslation('pharmacy')
   const { formatDateTime } = useFormatters()
@@ -18,7 +16,12 @@ export function PaymentDetails({ payment }: { payment: PharmacyPayment }) {
           copyValue: payment.reference,
         },
         { label: t('payments.time'), value: formatDateTime(payment.createdAt) },
-        { label: t('payments.payer'), value: formatPayer(payment) },
+        {
+          label: t('payments.payer'),
+          value: [payment.payerName, payment.payerDetail]
+            .filter(Boolean)
+            .join(' · '),
+        },
         {
           label: t('payments.method'),
           value: t(`payments.sources.${payment.source}`),

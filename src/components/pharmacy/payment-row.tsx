@@ -15,13 +15,6 @@ export const SOURCE_ICONS = {
   bankCard: CreditCard,
 }
 
-export function formatPayer({
-  payerName,
-  payerDetail,
-}: PharmacyPayment): string {
-  return [payerName, payerDetail].filter(Boolean).join(' · ')
-}
-
 export function PaymentStatusBadge({
   status,
 }: Pick<PharmacyPayment, 'status'>) {

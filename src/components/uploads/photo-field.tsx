@@ -5,7 +5,7 @@ import Images from 'lucide-react-native/icons/images'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 
 import type { PhotoSource } from '@src/adapters/photo-picker'
 import { IconButton, LinkButton } from '@src/components/button'
@@ -51,12 +51,13 @@ export function PhotoField({
         <View className="flex-row items-center gap-3 rounded-card border border-gray-200 p-3 pr-1">
           <View
             aria-hidden
-            className="h-[72px] w-[72px] overflow-hidden rounded-control bg-gray-50"
+            className="h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-control bg-gray-50"
           >
+            <Icon icon={Images} tone="disabled" />
             <Image
               source={state.image}
               cachePolicy="memory"
-              style={{ flex: 1 }}
+              style={StyleSheet.absoluteFill}
             />
           </View>
           <UploadStatus

@@ -65,7 +65,7 @@ export function PaymentsPanel({
   const isSingleDay = dateRange.startDate === dateRange.endDate
 
   const header = (
-    <View className="gap-3 pt-2">
+    <View className="gap-3">
       {profile && <SuspensionNotice profile={profile} />}
       <TodayCard {...todayCard} />
       <SegmentedControl
@@ -99,21 +99,26 @@ export function PaymentsPanel({
   )
 
   return (
-    <PagedList
-      query={payments}
-      header={header}
-      getTimestamp={isSingleDay ? undefined : payment => payment.createdAt}
-      renderItem={payment => (
-        <PaymentRow payment={payment} onPress={() => onOpenPayment(payment)} />
-      )}
-      emptyState={
-        <EmptyState
-          icon={ReceiptText}
-          title={t('payments.emptyTitle')}
-          hint={t('payments.emptyHint')}
-        />
-      }
-    />
+    <View className="flex-1 pt-2">
+      <PagedList
+        query={payments}
+        header={header}
+        getTimestamp={isSingleDay ? undefined : payment => payment.createdAt}
+        renderItem={payment => (
+          <PaymentRow
+            payment={payment}
+            onPress={() => onOpenPayment(payment)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={ReceiptText}
+            title={t('payments.emptyTitle')}
+            hint={t('payments.emptyHint')}
+          />
+        }
+      />
+    </View>
   )
 }
 
