@@ -20,8 +20,7 @@ interface PagedListProps<Item> {
   header?: ReactNode
   emptyState: ReactElement
   skeleton?: ReactNode
-  /** The height of whatever covers the end of the list. */
-  bottomInset?: number
+
   ref?: Ref<FlashListRef<Item>>
 }
 
@@ -33,7 +32,7 @@ export function PagedList<Item extends { id: string | number }>({
   header,
   emptyState,
   skeleton,
-  bottomInset = 0,
+
   ref,
 }: PagedListProps<Item>) {
   const { formatDayHeader } = useFormatters()
@@ -56,7 +55,7 @@ export function PagedList<Item extends { id: string | number }>({
   return (
     <FlashList
       ref={ref}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
+
       data={query.data}
       keyExtractor={item => String(item.id)}
       renderItem={({ item, index }) => (

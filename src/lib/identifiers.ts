@@ -13,10 +13,11 @@ export function formatWalletNumber(accountNo: string): string {
   return `${accountNo.slice(0, 2)} ${groupDigits(accountNo.slice(2))}`
 }
 
-/** Groups an E.164 mobile number as `0912 345 678` and a landline as `024 3828 1234`. */
+/** Groups a mobile number as `0912 345 678` and a landline as `024 3828 1234`. */
 export function formatPhone(phone: string): string {
   return phone
-    .replace(/^\+84(\d{3})(\d{3})(\d{3})$/, '0$1 $2 $3')
+    .replace(/^\+84/, '0')
+    .replace(/^(0\d{3})(\d{3})(\d{3})$/, '$1 $2 $3')
     .replace(/^(02\d)(\d{4})(\d{4})$/, '$1 $2 $3')
 }
 
