@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 
 import type { MapViewProps } from '@src/adapters/map-view'
+import { useLayoutSize } from '@src/hooks/use-layout-size'
 import {
   createClusterIndex,
   getMarkers,
@@ -33,7 +34,7 @@ const NO_INSETS = { top: 0, bottom: 0 }
 
 /** The `MapView` that draws the bundled tiles. */
 export function TileMapView(props: MapViewProps) {
-  const [size, setSize] = useState<Size>()
+  const [size, measure] = useLayoutSize()
   return (
     <View
       testID="map-view"
@@ -42,9 +43,7 @@ export function TileMapView(props: MapViewProps) {
         backgroundColor: mapColors.land,
         pointerEvents: props.isStatic ? 'none' : 'auto',
       }}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={measure}
     >
       {size && <MeasuredMap {...props} size={size} />}
     </View>

@@ -16,6 +16,7 @@ import { SearchControls } from '@src/components/map/search-controls'
 import { Footnote } from '@src/components/message'
 import { PagedList } from '@src/components/paged-list'
 import type { PagedQueryState } from '@src/components/query-state'
+import { useLayoutSize } from '@src/hooks/use-layout-size'
 import type { SearchArea } from '@src/hooks/use-search-area'
 
 const COUNTRY_REGION: MapRegion = {
@@ -72,9 +73,11 @@ export function MapScreen({
   const [isListExpanded, setIsListExpanded] = useState(false)
 
   const controlsTop = useSafeAreaInsets().top + CONTROLS_MARGIN
-  const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height)
-  const [controlsHeight, setControlsHeight] = useState(0)
-  const controlsBottom = controlsTop + controlsHeight
+  const [screenSize, measureScreen] = useLayoutSize()
+  const [controlsSize, measureControls] = useLayoutSize()
+  const windowHeight = useWindowDimensions().height
+  const screenHeight = screenSize?.height ?? windowHeight
+  const controlsBottom = controlsTop + (controlsSize?.height ?? 0)
   const hasError =
     !query.data && (query.isOffline || query.errorMessage !== undefined)
   const collapsedHeight = Math.round(
@@ -114,10 +117,7 @@ export function MapScreen({
   )
 
   return (
-    <View
-      className="flex-1 bg-white"
-      onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}
-    >
+    <View className="flex-1 bg-white" onLayout={measureScreen}>
       <MapView
         region={region}
         ringCenter={area.center && (area.mode === 'nearMe' ? 'user' : 'city')}
@@ -129,7 +129,7 @@ export function MapScreen({
       <View
         className="absolute inset-x-0"
         style={{ top: controlsTop }}
-        onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
+        onLayout={measureControls}
       >
         <SearchControls
           area={area}
