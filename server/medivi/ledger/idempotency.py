@@ -3,6 +3,7 @@
 import hmac
 from collections.abc import Callable
 from dataclasses import dataclass
+from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -27,6 +28,10 @@ class IdempotentResult:
     transaction: Transaction
     is_replay: bool
 
+
+# A phone's network stack can resend a request by itself. A refusal with one of these statuses may
+# hit one copy and not the other, so it also cancels the key: "refused" must stay true.
+_TRANSIENT_STATUSES = (HTTPStatus.FAILED_DEPENDENCY, HTTPStatus.TOO_MANY_REQUESTS)
 
 _keys = get_table(IdempotencyKey)
 _SELECT_KEY = select(_keys.c.request_digest, _keys.c.transaction_id).where(
@@ -59,10 +64,15 @@ def run_idempotent(
         values = {**vars(request), "transaction_id": transaction.id}
         if context.session.scalar(_INSERT_KEY, values) is None:
             raise IdempotencyKeyReusedError
-    except ApiError:
+    except ApiError as error:
         # A concurrent request with this key may have committed while `post` waited for a lock.
         # Its result then supersedes the refusal that it caused, such as a spent code.
         context.rollback()
+        if error.status in _TRANSIENT_STATUSES and not resolve_key(
+            context, request.user_id, request.key
+        ):
+            context.commit()
+            raise
         if replay := find_replay(context, request):
             return replay
         raise

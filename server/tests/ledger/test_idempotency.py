@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from medivi.pharmacies.models import Pharmacy, PharmacyStatus
+from medivi_dev.fake_bank import Scenario
 from tests.support.concurrency import run_concurrently
 
 
@@ -49,6 +50,20 @@ def test_key_of_a_refused_request_can_be_sent_again(customer, pharmacy, key):
     customer.pay(pharmacy, 10_000, key=key, confirmation=customer.build_confirmation("905173"))
 
     assert customer.pay(pharmacy, 10_000, key=key).json["status"] == "success"
+
+
+def test_copy_of_a_request_refused_by_an_unavailable_bank_cannot_post(customer, fake_bank, key):
+    destination = {"type": "bankAccount", "bankBin": "970436", "accountNo": "045100034821"}
+    body = {
+        "destination": destination,
+        "amount": 10_000,
+        "confirmation": customer.build_confirmation(),
+    }
+    fake_bank.scenario = Scenario.UNAVAILABLE
+    assert customer.post("/transfers", body, key=key).status_code == 424
+    fake_bank.scenario = Scenario.SUCCESS
+
+    assert customer.post("/transfers", body, key=key).json["code"] == "idempotency_key_cancelled"
 
 
 def test_payment_without_a_key_is_refused(customer, pharmacy):
