@@ -37,6 +37,9 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     app.extensions["runtime"] = Runtime(settings, adapters)
     app.config["JWT_SECRET_KEY"] = compute_digest(settings, "session", "").hex()
     app.config["MAX_CONTENT_LENGTH"] = DEFAULT_MAX_BODY_BYTES
+    # Neither claim applies to a Bearer token, and every request parses the token.
+    app.config["JWT_COOKIE_CSRF_PROTECT"] = False
+    app.config["JWT_ENCODE_NBF"] = False
     JWTManager(app)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count)  # type: ignore[method-assign]
     register_request_logging(app)

@@ -31,7 +31,7 @@ def start_session(context: Context, user_id: UUID) -> str:
     session_token: str = create_access_token(
         str(user_id),
         expires_delta=context.settings.session_lifetime,
-        additional_claims={"sid": str(session_id)},
+        additional_claims={"jti": str(session_id)},
     )
     return session_token
 
@@ -45,7 +45,7 @@ def authenticate_token(context: Context, session_token: str) -> CurrentUser:
         claims = decode_token(session_token)
     except (PyJWTError, JWTExtendedException) as error:
         raise InvalidSessionError from error
-    parameters = {"user_id": UUID(claims["sub"]), "session_id": UUID(claims["sid"])}
+    parameters = {"user_id": UUID(claims["sub"]), "session_id": UUID(claims["jti"])}
     row = context.session.execute(_SELECT_SESSION_USER, parameters).one_or_none()
     if row is None:
         raise InvalidSessionError
