@@ -18,6 +18,7 @@ from medivi_dev.seed import (
     content,
     health_cards,
     nearby,
+    notifications,
     payments,
     pharmacies,
     transfers,
@@ -27,7 +28,16 @@ from medivi_dev.seed.pharmacy_records import create_pharmacies
 from medivi_dev.seed.timeline import SeedData
 
 _HISTORY_LENGTH = timedelta(days=60)
-_MODULES = (payments, transfers, health_cards, pharmacies, bank_cards, content, nearby)
+_MODULES = (
+    payments,
+    transfers,
+    health_cards,
+    pharmacies,
+    bank_cards,
+    content,
+    nearby,
+    notifications,
+)
 
 
 def _create_seed_data(context: Context, fakes: FakeServices) -> SeedData:
