@@ -12,6 +12,7 @@ import type { ProfileFieldsProps } from '@src/components/pharmacy/profile-fields
 import {
   createProfileSchema,
   getProfileFormValues,
+  type ProfileFormValues,
   type ProfileSection,
 } from '@src/lib/pharmacy-profile-form'
 import { useIsOffline } from '@src/state/connectivity-store'
@@ -37,11 +38,13 @@ export function useProfileForm(
   const { t } = useTranslation('pharmacy')
   const { t: tUploads } = useTranslation('uploads')
   const isOffline = useIsOffline()
-  const { control, formState, getValues, trigger } = useForm({
-    defaultValues: getProfileFormValues(profile),
-    resolver: standardSchemaResolver(createProfileSchema(t)),
-    mode: 'onChange',
-  })
+  const { control, formState, getValues, trigger } = useForm<ProfileFormValues>(
+    {
+      defaultValues: getProfileFormValues(profile),
+      resolver: standardSchemaResolver(createProfileSchema(t)),
+      mode: 'onChange',
+    },
+  )
   const bankAccount = useBankAccountForm(profile?.receivingAccount)
   const bizRegImage = useDocumentUpload(profile, 'bizRegImageId')
   const licenceImage = useDocumentUpload(profile, 'licenceImageId')
