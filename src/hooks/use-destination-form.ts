@@ -82,7 +82,7 @@ export function useDestinationForm(
       isSubmitted && isBankMissing(input) ? t('bank.required') : undefined,
     numberError:
       isSubmitted && isNumberMissing(input)
-        ? t('recipient.required')
+        ? t(`destinations.${input.type}.required`)
         : lookupError,
     changeNumber,
     changeBank,

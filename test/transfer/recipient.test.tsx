@@ -151,7 +151,7 @@ test('an empty bank form names both missing fields without a request', async () 
   await pressButton('Check name')
 
   expect(screen.getByText('Choose a bank.')).toBeOnTheScreen()
-  expect(screen.getByText('Enter the number.')).toBeOnTheScreen()
+  expect(screen.getByText('Enter the account number.')).toBeOnTheScreen()
   expect(lookups).toEqual([])
 })
 

@@ -176,6 +176,16 @@ test('offline, the cached balance is shown and no destination can be chosen', as
   expect(screen.getByRole('button', { name: /^Bank account/ })).toBeDisabled()
 })
 
+test('a balance that is hidden on Home stays hidden', async () => {
+  await openTransfer('/')
+  await pressButton('Hide balance')
+
+  await pressButton('Transfer')
+
+  await screen.findByText('Recent recipients')
+  expect(screen.queryByText('1,250,000 ₫')).toBeNull()
+})
+
 test('on a rooted phone no destination can be chosen', async () => {
   const adapters = createFakeAdapters()
   adapters.deviceIntegrity.isRooted.mockReturnValue(true)

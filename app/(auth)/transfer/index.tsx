@@ -11,6 +11,7 @@ import {
 } from '@src/lib/destinations'
 import { DestinationScreen } from '@src/screens/transfer/destination-screen'
 import { TransferLoadingScreen } from '@src/screens/transfer/transfer-loading-screen'
+import { useBalanceVisibilityStore } from '@src/state/balance-visibility-store'
 import { useTransferDraft } from '@src/state/transfer-draft'
 
 export default function TransferRoute() {
@@ -26,6 +27,7 @@ export default function TransferRoute() {
 }
 
 function DestinationStep() {
+  const { isBalanceHidden } = useBalanceVisibilityStore()
   const { setDraft } = useTransferDraft()
 
   function startDraft(destination: DestinationInput | undefined) {
@@ -37,6 +39,7 @@ function DestinationStep() {
   return (
     <DestinationScreen
       wallet={useWallet()}
+      isBalanceHidden={isBalanceHidden}
       recentRecipients={useRecentRecipients()}
       blockedReason={useMoneyBlockedReason()}
       onSelectType={type => startDraft({ type, number: '' })}

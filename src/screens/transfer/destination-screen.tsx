@@ -30,6 +30,7 @@ const DESTINATION_TYPES: DestinationType[] = [
 
 interface DestinationScreenProps {
   wallet: QueryState<Schemas['Wallet']>
+  isBalanceHidden: boolean
   recentRecipients: QueryState<RecentRecipient[]>
   blockedReason: string | undefined
   onSelectType: (type: DestinationType) => void
@@ -39,6 +40,7 @@ interface DestinationScreenProps {
 
 export function DestinationScreen({
   wallet,
+  isBalanceHidden,
   recentRecipients,
   blockedReason,
   onSelectType,
@@ -60,7 +62,7 @@ export function DestinationScreen({
       {!wallet.isOffline && isBlocked && (
         <Notice fill="error" message={blockedReason} />
       )}
-      {wallet.data && (
+      {wallet.data && !isBalanceHidden && (
         <BalanceRow
           balance={wallet.data.balance}
           isOffline={wallet.isOffline}
@@ -72,7 +74,12 @@ export function DestinationScreen({
             key={type}
             title={t(`destinations.${type}.name`)}
             subtitle={t(`destinations.${type}.hint`)}
-            leading={<IconCircle icon={DESTINATION_ICONS[type]} />}
+            leading={
+              <IconCircle
+                icon={DESTINATION_ICONS[type]}
+                fill={isBlocked ? 'neutral' : 'primary'}
+              />
+            }
             isDisabled={isBlocked}
             onPress={() => onSelectType(type)}
           />

@@ -45,8 +45,7 @@ export function RecipientScreen({
           <Footnote message={blockedReason} />
           <Button
             label={recipient ? t('common:next') : t('recipient.check')}
-            isLoading={form.isChecking}
-            isDisabled={blockedReason !== undefined}
+            isDisabled={form.isChecking || blockedReason !== undefined}
             onPress={recipient ? () => onNext(recipient) : form.verify}
           />
         </>
