@@ -5,13 +5,13 @@ import { createCustomer } from './support/backend'
 import {
   enterBankOtp,
   enterCard,
+  PAY_PATH,
   TEST_CARDS,
   topUpByCard,
   waitForCheckout,
 } from './support/card-gateway'
 import { expect, test } from './support/fixtures'
 
-const PAY_PATH = '/pay?pharmacyCode=10000008&amount=186000'
 const PAY_BUTTON = /^Pay 186,000/
 const MASKED_NUMBER = '9704 •••• •••• 0018'
 

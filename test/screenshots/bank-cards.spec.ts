@@ -3,6 +3,7 @@ import {
   enterBankOtp,
   enterCard,
   getGatewayFrame,
+  PAY_PATH,
   startTopUp,
   TEST_CARDS,
   topUpByCard,
@@ -34,6 +35,7 @@ test('card book', async ({ app, page, context, t, capture }) => {
   await app.tap(t('common:cancel'))
   await app.setDevice({ isOffline: true })
   await expect(app.getText(t('common:offline.title'))).toBeVisible()
+  await expect(app.getText(t('bankCard:book.title'))).toBeVisible()
   await capture('card-book-offline')
 })
 
@@ -45,10 +47,7 @@ test('payment', async ({ app, page, t, capture }) => {
     return checkout
   }
 
-  await app.signIn(
-    await createCustomer(),
-    '/pay?pharmacyCode=10000008&amount=186000',
-  )
+  await app.signIn(await createCustomer(), PAY_PATH)
   await app.tap(t('pay:review.changeSource'))
   await capture('pay-sources')
   await page.getByRole('radio', { name: t('bankCard:source.newCard') }).click()

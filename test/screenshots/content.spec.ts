@@ -17,6 +17,7 @@ test('guides', async ({ app, page, t, capture }) => {
   await capture('guide', { isMain: true })
   await app.setDevice({ isOffline: true })
   await expect(app.getText(t('common:offline.title'))).toBeVisible()
+  await expect(app.getText(t('content:guides.articleTitle'))).toBeVisible()
   await capture('guide-offline')
 })
 

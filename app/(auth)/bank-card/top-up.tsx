@@ -9,6 +9,8 @@ import { parseAmount } from '@src/lib/amount-input'
 import { TopUpLoadingScreen } from '@src/screens/bank-cards/top-up-loading-screen'
 import { AmountScreen } from '@src/screens/money/amount-screen'
 
+const SUGGESTED_AMOUNTS = [200_000, 500_000, 1_000_000]
+
 export default function TopUpAmountRoute() {
   const { t } = useTranslation('bankCard')
   const params = useLocalSearchParams<{ amount?: string; returnTo?: string }>()
@@ -25,6 +27,7 @@ export default function TopUpAmountRoute() {
       title={t('topUp.title')}
       payee={payee}
       limits={limits}
+      suggestions={SUGGESTED_AMOUNTS}
       initialAmount={shortfall > 0 ? Math.max(shortfall, limits.minimum) : 0}
       blockedReason={blockedReason}
       onSubmit={({ amount }) =>

@@ -1,4 +1,5 @@
 import MessageSquare from 'lucide-react-native/icons/message-square'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -57,9 +58,18 @@ export function FeedbackScreen({
 }: FeedbackScreenProps) {
   const { t } = useTranslation('content')
   const { formatNumber } = useFormatters()
-  const isEmpty = text.trim() === ''
-  const isTooLong = countCharacters(text) > MAX_TEXT_LENGTH
-  const emptyHint = isEmpty ? t('feedback.required') : undefined
+  const [hasTriedToSend, setHasTriedToSend] = useState(false)
+
+  function findTextError(): string | undefined {
+    if (text.trim() === '') return t('feedback.required')
+    if (countCharacters(text) <= MAX_TEXT_LENGTH) return undefined
+    return t('feedback.tooLong', { limit: formatNumber(MAX_TEXT_LENGTH) })
+  }
+
+  function handleSend() {
+    setHasTriedToSend(true)
+    if (!findTextError()) onSend()
+  }
 
   return (
     <Screen
@@ -68,12 +78,12 @@ export function FeedbackScreen({
       footer={
         <>
           <ErrorMessage isCentered message={errorMessage} />
-          <Footnote message={isOffline ? t('feedback.offline') : emptyHint} />
+          <Footnote message={isOffline ? t('feedback.offline') : undefined} />
           <Button
             label={t('feedback.send')}
             isLoading={isSending}
-            isDisabled={isEmpty || isTooLong || isOffline}
-            onPress={onSend}
+            isDisabled={isOffline}
+            onPress={handleSend}
           />
         </>
       }
@@ -99,9 +109,7 @@ export function FeedbackScreen({
         hint={t('feedback.safety')}
         characterLimit={MAX_TEXT_LENGTH}
         errorMessage={
-          isTooLong
-            ? t('feedback.tooLong', { limit: formatNumber(MAX_TEXT_LENGTH) })
-            : undefined
+          hasTriedToSend || text.trim() ? findTextError() : undefined
         }
         editable={!isSending}
         value={text}

@@ -3,6 +3,7 @@ import type { FrameLocator, Page } from '@playwright/test'
 import type { Schemas } from '@src/api/types'
 
 import type { Customer } from './backend'
+import { FIXED_AMOUNT_CODE } from './payments'
 
 export const TEST_CARDS = {
   success: '9704 3600 0000 0018',
@@ -10,6 +11,9 @@ export const TEST_CARDS = {
   refused: '9704 1800 0000 0034',
   slow: '9704 0500 0000 0042',
 } as const
+
+/** Opens the review of a 186,000 dong payment. */
+export const PAY_PATH = `/pay?payload=${encodeURIComponent(FIXED_AMOUNT_CODE)}`
 
 const BANK_OTP = '123456'
 
