@@ -46,9 +46,7 @@ test('text over 1,000 characters is counted and refused, not truncated', async (
   await typeFeedback('a'.repeat(1_001))
 
   expect(screen.getByText('1001/1000')).toBeOnTheScreen()
-  expect(
-    screen.getByText('Shorten your message to 1,000 characters'),
-  ).toBeOnTheScreen()
+  expect(screen.getByText('Use at most 1,000 characters')).toBeOnTheScreen()
 })
 
 test('decomposed Vietnamese letters count as one character each', async () => {

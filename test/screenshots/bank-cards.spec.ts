@@ -1,3 +1,4 @@
+import type { Language } from '@src/i18n/language'
 import { createCustomer } from '@test/e2e/support/backend'
 import {
   enterBankOtp,
@@ -93,13 +94,16 @@ test('top-up', async ({ app, page, t, capture }) => {
   await capture('top-up-success')
 })
 
-test('checkout pages', async ({ page, language, capture }) => {
+async function createPayer(language: Language) {
   const customer = await createCustomer()
   await customer.patch('/me', { language })
-  const checkoutUrl = String(
-    (await startTopUp(customer, 500_000)).checkout?.url,
-  )
-  await page.goto(checkoutUrl)
+  return customer
+}
+
+// One test for each outcome: a return page tries to open the app, which aborts the next navigation.
+test('checkout page of a success', async ({ page, language, capture }) => {
+  const { checkout } = await startTopUp(await createPayer(language), 500_000)
+  await page.goto(String(checkout?.url))
   await getGatewayFrame(page).locator('[name=number]').waitFor()
   await capture('checkout-card', { isMain: true })
   await enterCard(page, TEST_CARDS.success)
@@ -108,11 +112,25 @@ test('checkout pages', async ({ page, language, capture }) => {
   await enterBankOtp(page)
   await page.locator('main.status').waitFor()
   await capture('checkout-success')
+})
 
-  await topUpByCard(page, customer, TEST_CARDS.refused)
-  await capture('checkout-failed')
-  await topUpByCard(page, customer, TEST_CARDS.slow)
-  await capture('checkout-pending')
-  await page.goto(`${checkoutUrl}0`)
+for (const cardName of ['refused', 'slow'] as const) {
+  test(`checkout page of a ${cardName} card`, async ({
+    page,
+    language,
+    capture,
+  }) => {
+    await topUpByCard(page, await createPayer(language), TEST_CARDS[cardName])
+    await capture(`checkout-${cardName}`)
+  })
+}
+
+test('checkout page of an invalid link', async ({
+  page,
+  language,
+  capture,
+}) => {
+  const { checkout } = await startTopUp(await createPayer(language))
+  await page.goto(`${checkout?.url}0`)
   await capture('checkout-invalid-link')
 })

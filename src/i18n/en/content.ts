@@ -13,7 +13,7 @@ export const content = {
     emptyTitle: 'No guides yet',
     emptyHint: 'If you have a question, send us feedback.',
     helpTitle: 'Still need help?',
-    helpHint: 'Write to us and tell us what happened',
+    helpHint: 'Send us a message',
   },
   article: {
     missingTitle: 'This article is no longer available',
@@ -28,7 +28,7 @@ export const content = {
     placeholder: 'Write your message here',
     safety: 'Never include a PIN or an SMS code.',
     required: 'Write a message before you send',
-    tooLong: 'Shorten your message to {{limit}} characters',
+    tooLong: 'Use at most {{limit}} characters',
     offline: 'Reconnect to send your feedback',
     send: 'Send feedback',
     sentTitle: 'Thank you',
