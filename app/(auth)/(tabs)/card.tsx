@@ -29,6 +29,7 @@ const ACTION_ROUTES = {
   limits: '/health-card/limits',
   changePassword: '/health-card/change-password',
   contact: '/feedback',
+  transfer: '/transfer',
 }
 
 export default function CardTabRoute() {
@@ -95,6 +96,7 @@ export default function CardTabRoute() {
           title={t('unlink.title')}
           message={t('unlink.message', { balance: formatMoney(card.balance) })}
           confirmLabel={t('unlink.confirm')}
+          cancelLabel={t('unlink.cancel')}
           onConfirm={() => confirmUnlink(card.cardNo)}
           onClose={() => setIsConfirmingUnlink(false)}
         />

@@ -37,6 +37,7 @@ function PasswordChange({ cardNo }: { cardNo: string }) {
         prompt={t(`changePassword.${step}`)}
         hint={t(`changePassword.${step}Hint`)}
         errorMessage={errorMessage}
+        isDisabled={sheetProps.status !== null}
         onPassword={enterPassword}
         onBack={router.back}
       />

@@ -55,6 +55,7 @@ export default function LinkCardRoute() {
         prompt={t('password.title')}
         hint={t('password.hint')}
         errorMessage={token.errorMessage}
+        isDisabled={token.sheetProps.isOpen || token.sheetProps.isBusy}
         onPassword={submitPassword}
         onBack={router.back}
       />

@@ -1,5 +1,4 @@
 import { Redirect, useRouter } from 'expo-router'
-import Nfc from 'lucide-react-native/icons/nfc'
 import { useTranslation } from 'react-i18next'
 
 import {
@@ -9,7 +8,6 @@ import {
   withdrawFromCard,
 } from '@src/api/health-cards'
 import { CardPasswordSheet } from '@src/components/health-card/card-password-sheet'
-import { Footnote } from '@src/components/message'
 import { TokenSheet } from '@src/components/token/token-sheet'
 import {
   type MovementParties,
@@ -109,9 +107,8 @@ function Review({
         blockedReason={submission.blockedReason}
         onSubmit={operation === 'load' ? submit : passwordSheet.open}
         onBack={router.back}
-      >
-        <Footnote icon={Nfc} message={t('movement.cardReady')} />
-      </ReviewScreen>
+        footnote={t('movement.cardReady')}
+      />
       <CardPasswordSheet {...passwordSheet.sheetProps} />
       <TokenSheet {...submission.sheetProps} />
       {tapSheet}

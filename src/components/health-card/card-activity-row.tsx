@@ -14,14 +14,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2'
 import Unlink from 'lucide-react-native/icons/unlink'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { CardEvent } from '@src/api/health-cards'
 import type { Schemas } from '@src/api/types'
+import { AmountRow } from '@src/components/amount-row'
 import { StatusBadge } from '@src/components/badge'
 import { IconCircle } from '@src/components/icon'
 import { ListRow } from '@src/components/list-row'
-import { Text } from '@src/components/text'
 import { useFormatters } from '@src/hooks/use-formatters'
 import type { CardRecordType } from '@src/lib/health-card/pages'
 
@@ -65,51 +64,33 @@ export function CardActivityRow({
   onPress,
 }: CardActivityRowProps) {
   const { t } = useTranslation('healthCard')
+  const { formatSignedMoney } = useFormatters()
   const typeLabel = t(`event.${type}`)
   // The other side of a load or a move to the wallet is usually the user.
   const name =
     type === 'load' || type === 'toWallet' ? undefined : counterpartyName
+  const rowProps = {
+    title: name ?? typeLabel,
+    subtitle: name ? `${typeLabel} · ${time}` : time,
+    leading: (
+      <IconCircle
+        icon={ICONS[type]}
+        fill={type === 'pay' ? 'primary' : 'neutral'}
+      />
+    ),
+  }
+  if (!signedAmount) return <ListRow {...rowProps} />
+
+  const isVoid = status === 'failed' || status === 'reversed'
+  const settledTone = signedAmount > 0 ? 'success' : 'default'
   return (
-    <ListRow
-      title={name ?? typeLabel}
-      subtitle={name ? `${typeLabel} · ${time}` : time}
-      leading={
-        <IconCircle
-          icon={ICONS[type]}
-          fill={type === 'pay' ? 'primary' : 'neutral'}
-        />
-      }
-      trailing={
-        signedAmount ? (
-          <Amount value={signedAmount} status={status ?? 'success'} />
-        ) : null
-      }
-      hasChevron={false}
+    <AmountRow
+      {...rowProps}
+      amountText={formatSignedMoney(signedAmount)}
+      tone={isVoid ? 'secondary' : settledTone}
+      isVoid={isVoid}
+      badge={status && status !== 'success' && <StatusBadge status={status} />}
       onPress={onPress}
     />
-  )
-}
-
-function Amount({
-  value,
-  status,
-}: {
-  value: number
-  status: TransactionStatus
-}) {
-  const { formatSignedMoney } = useFormatters()
-  const isVoid = status === 'failed' || status === 'reversed'
-  const settledTone = value > 0 ? 'success' : 'default'
-  return (
-    <View className="items-end gap-0.5">
-      <Text
-        weight="semibold"
-        tone={isVoid ? 'secondary' : settledTone}
-        className={isVoid ? 'line-through' : undefined}
-      >
-        {formatSignedMoney(value)}
-      </Text>
-      {status !== 'success' && <StatusBadge status={status} />}
-    </View>
   )
 }

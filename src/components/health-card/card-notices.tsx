@@ -4,10 +4,15 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@src/components/notice'
+import { useFormatters } from '@src/hooks/use-formatters'
 import type { NfcState } from '@src/hooks/use-nfc-availability'
 
 /** Renders nothing while NFC is on. */
-export function NfcNotice({ availability, openSettings }: NfcState) {
+export function NfcNotice({
+  availability,
+  openSettings,
+  onTransfer,
+}: NfcState & { onTransfer: () => void }) {
   const { t } = useTranslation(['healthCard', 'common'])
   if (availability === 'enabled') return null
   if (availability === 'unsupported') {
@@ -16,6 +21,7 @@ export function NfcNotice({ availability, openSettings }: NfcState) {
         icon={Smartphone}
         title={t('notice.noNfcTitle')}
         message={t('notice.noNfc')}
+        action={{ label: t('notice.transfer'), onPress: onTransfer }}
       />
     )
   }
@@ -41,6 +47,13 @@ export function LockedCardNotice({ onContact }: { onContact: () => void }) {
       action={{ label: t('notice.contact'), onPress: onContact }}
     />
   )
+}
+
+export function CardUpdatedNotice({ balance }: { balance: number }) {
+  const { t } = useTranslation('healthCard')
+  const { formatMoney } = useFormatters()
+  const message = t('movement.updatedBalance', { amount: formatMoney(balance) })
+  return <Notice fill="success" icon={Nfc} message={message} />
 }
 
 export function CardNotUpdatedNotice() {

@@ -11,12 +11,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { HealthCard } from '@src/api/health-cards'
+import { CopyRow } from '@src/components/detail-rows'
 import { ListRow } from '@src/components/list-row'
-import { Footnote } from '@src/components/message'
 import { QuickAction } from '@src/components/quick-action'
 import { Divider } from '@src/components/section'
 import { useFormatters } from '@src/hooks/use-formatters'
 import type { NfcState } from '@src/hooks/use-nfc-availability'
+import { groupDigits } from '@src/lib/identifiers'
 
 import { CardFace } from './card-face'
 import { LockedCardNotice, NfcNotice } from './card-notices'
@@ -37,28 +38,30 @@ export type CardAction =
   | 'changePassword'
   | 'unlink'
   | 'contact'
+  | 'transfer'
 
 export interface CardActionsProps {
   nfc: NfcState
-  /** Why nothing that needs the server can be done now. */
-  blockedReason?: string
+  /** True while offline or on a rooted phone. */
+  isBlocked: boolean
   onAction: (action: CardAction) => void
 }
 
 export function LinkedCard({
   card,
   nfc,
-  blockedReason,
+  isBlocked,
   onAction,
 }: CardActionsProps & { card: HealthCard }) {
   const { t } = useTranslation('healthCard')
   const { formatMoney } = useFormatters()
   const isLocked = card.status === 'locked'
   const hasNfc = nfc.availability !== 'unsupported'
-  const isBlocked = blockedReason !== undefined
   const isTapDisabled = isLocked || isBlocked || nfc.availability !== 'enabled'
 
-  const getRowProps = (action: Exclude<CardAction, 'contact'>) => ({
+  const getRowProps = (
+    action: Exclude<CardAction, 'contact' | 'transfer'>,
+  ) => ({
     title: t(`actions.${action}`),
     onPress: () => onAction(action),
   })
@@ -69,27 +72,30 @@ export function LinkedCard({
       {isLocked ? (
         <LockedCardNotice onContact={() => onAction('contact')} />
       ) : (
-        <NfcNotice {...nfc} />
+        <NfcNotice {...nfc} onTransfer={() => onAction('transfer')} />
       )}
-      {hasNfc && (
-        <>
-          <View className="flex-row">
-            {TAP_ACTIONS.map(({ action, icon }) => (
-              <QuickAction
-                key={action}
-                icon={icon}
-                fill="primary"
-                label={t(`actions.${action}`)}
-                isDisabled={isTapDisabled}
-                onPress={() => onAction(action)}
-              />
-            ))}
-          </View>
-          <Footnote message={blockedReason} />
-        </>
+      {hasNfc ? (
+        <View className="flex-row">
+          {TAP_ACTIONS.map(({ action, icon }) => (
+            <QuickAction
+              key={action}
+              icon={icon}
+              fill="primary"
+              label={t(`actions.${action}`)}
+              isDisabled={isTapDisabled}
+              onPress={() => onAction(action)}
+            />
+          ))}
+        </View>
+      ) : (
+        <CopyRow
+          label={t('details.cardNo')}
+          value={groupDigits(card.cardNo)}
+          copyValue={card.cardNo}
+        />
       )}
       <View>
-        {hasNfc && <Divider />}
+        <Divider />
         <ListRow icon={ReceiptText} {...getRowProps('financialHistory')} />
         <ListRow icon={ListChecks} {...getRowProps('nonFinancialHistory')} />
         <ListRow

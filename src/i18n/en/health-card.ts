@@ -32,10 +32,11 @@ export const healthCard = {
     nfcOff: 'Turn on NFC in Settings to tap your card.',
     noNfcTitle: 'This phone has no NFC',
     noNfc:
-      'It cannot read the card. You can still add money with Transfer > Health card.',
+      'It cannot read the card. You can still transfer money to the card number.',
+    transfer: 'Transfer',
     notUpdatedTitle: 'The card updates at its next tap',
     notUpdated:
-      'It left the phone before its copy was updated. The result above is final.',
+      'It left the phone before its copy was updated. The result above still stands.',
   },
   tap: {
     prompt: 'Hold your health card to the phone',
@@ -97,7 +98,7 @@ export const healthCard = {
   },
   password: {
     title: 'Enter the card password',
-    hint: 'The 6 digits that Medivi sent by SMS, unless you changed them',
+    hint: 'The first password was sent by SMS',
   },
   link: {
     title: 'Link card',
@@ -110,6 +111,7 @@ export const healthCard = {
     message:
       'The {{balance}} on it stays on the card. To link it again you need the card and its password.',
     confirm: 'Unlink',
+    cancel: 'Keep linked',
     summary: 'Unlink health card {{number}}',
   },
   changePassword: {
@@ -131,7 +133,10 @@ export const healthCard = {
     load: { title: 'Load card', submit: 'Load {{amount}}' },
     withdraw: { title: 'Withdraw to bank', submit: 'Withdraw {{amount}}' },
     toWallet: { title: 'Card to wallet', submit: 'Move {{amount}}' },
-    cardReady: 'Have your health card ready to tap',
+    cardReady: 'You will confirm by tapping your card',
+    withdrawalHelp:
+      'The money goes from your health card to this account, free of charge. Check the name that appears before you continue.',
+    updatedBalance: 'The card now holds {{amount}}.',
     ownWallet: 'Your wallet',
   },
   event: {
@@ -166,10 +171,6 @@ export const healthCard = {
     perTxLimit: 'Per transaction',
     dailyLimit: 'Per day',
     usedToday: 'Used today',
-    change: {
-      perTxLimit: 'Change the transaction limit',
-      dailyLimit: 'Change the daily limit',
-    },
     hint: 'Lower limits protect your money if the card is lost. The daily total restarts at 00:00, Vietnam time.',
     summary: '{{name}}: {{amount}}',
     saved: 'Limit changed',

@@ -36,8 +36,8 @@ export const healthCard: typeof english = {
     nfcOffTitle: 'NFC đang tắt',
     nfcOff: 'Bật NFC trong Cài đặt để chạm thẻ.',
     noNfcTitle: 'Điện thoại không có NFC',
-    noNfc:
-      'Máy không đọc được thẻ. Bạn vẫn có thể nạp thẻ qua Chuyển tiền > Thẻ y tế.',
+    noNfc: 'Máy không đọc được thẻ. Bạn vẫn có thể chuyển tiền đến số thẻ.',
+    transfer: 'Chuyển tiền',
     notUpdatedTitle: 'Thẻ sẽ cập nhật ở lần chạm sau',
     notUpdated:
       'Thẻ rời điện thoại trước khi kịp ghi số dư mới. Kết quả ở trên vẫn chính xác.',
@@ -47,7 +47,7 @@ export const healthCard: typeof english = {
     retry: 'Thử lại',
     waiting: {
       title: 'Chạm thẻ',
-      message: 'Áp thẻ sát mặt sau điện thoại, gần phía trên.',
+      message: 'Áp sát thẻ vào phía trên mặt lưng điện thoại và giữ yên.',
     },
     reading: { title: 'Đang đọc thẻ', message: 'Vui lòng giữ yên thẻ.' },
     done: { title: 'Hoàn tất', message: 'Bạn có thể nhấc thẻ ra.' },
@@ -99,7 +99,7 @@ export const healthCard: typeof english = {
   },
   password: {
     title: 'Nhập mật khẩu thẻ',
-    hint: '6 chữ số Medivi gửi qua SMS, nếu bạn chưa đổi',
+    hint: 'Mật khẩu ban đầu được gửi qua SMS',
   },
   link: {
     title: 'Liên kết thẻ',
@@ -112,6 +112,7 @@ export const healthCard: typeof english = {
     message:
       'Số dư {{balance}} vẫn ở trong thẻ. Để liên kết lại, bạn cần thẻ và mật khẩu thẻ.',
     confirm: 'Hủy liên kết',
+    cancel: 'Giữ liên kết',
     summary: 'Hủy liên kết thẻ y tế {{number}}',
   },
   changePassword: {
@@ -133,7 +134,10 @@ export const healthCard: typeof english = {
     load: { title: 'Nạp tiền vào thẻ', submit: 'Nạp {{amount}}' },
     withdraw: { title: 'Rút về ngân hàng', submit: 'Rút {{amount}}' },
     toWallet: { title: 'Chuyển từ thẻ về ví', submit: 'Chuyển {{amount}}' },
-    cardReady: 'Vui lòng cầm sẵn thẻ y tế để chạm',
+    cardReady: 'Bạn sẽ chạm thẻ y tế để xác nhận',
+    withdrawalHelp:
+      'Tiền được chuyển miễn phí từ thẻ y tế đến tài khoản này. Hãy kiểm tra tên chủ tài khoản trước khi tiếp tục.',
+    updatedBalance: 'Trong thẻ hiện có {{amount}}.',
     ownWallet: 'Ví của bạn',
   },
   event: {
@@ -156,11 +160,11 @@ export const healthCard: typeof english = {
   history: {
     financial: {
       emptyTitle: 'Thẻ chưa có giao dịch',
-      emptyHint: 'Các lần nạp, thanh toán và rút tiền sẽ hiện ở đây.',
+      emptyHint: 'Giao dịch của thẻ sẽ hiện ở đây.',
     },
     nonFinancial: {
       emptyTitle: 'Thẻ chưa có hoạt động',
-      emptyHint: 'Các lần đọc thẻ và đổi mật khẩu sẽ hiện ở đây.',
+      emptyHint: 'Các lần đọc thẻ sẽ hiện ở đây.',
     },
   },
   limits: {
@@ -168,10 +172,6 @@ export const healthCard: typeof english = {
     perTxLimit: 'Mỗi giao dịch',
     dailyLimit: 'Mỗi ngày',
     usedToday: 'Đã dùng hôm nay',
-    change: {
-      perTxLimit: 'Đổi hạn mức mỗi giao dịch',
-      dailyLimit: 'Đổi hạn mức mỗi ngày',
-    },
     hint: 'Hạn mức thấp giúp bảo vệ tiền của bạn khi mất thẻ. Hạn mức ngày được tính lại từ 00:00, giờ Việt Nam.',
     summary: '{{name}}: {{amount}}',
     saved: 'Đã đổi hạn mức',

@@ -1,12 +1,9 @@
-import PenLine from 'lucide-react-native/icons/pen-line'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { CardLimits, HealthCard } from '@src/api/health-cards'
 import { LimitCard } from '@src/components/limit-card'
-import { ListRow } from '@src/components/list-row'
 import { ErrorMessage, Footnote } from '@src/components/message'
 import { Notice } from '@src/components/notice'
 import { OptionSheet } from '@src/components/option-sheet'
@@ -22,7 +19,6 @@ const MAXIMUM_FIELDS = {
   perTxLimit: 'maximumPerTxLimit',
   dailyLimit: 'maximumDailyLimit',
 } as const
-const LIMIT_NAMES: LimitName[] = ['perTxLimit', 'dailyLimit']
 const PRESET_LIMITS = [
   100_000, 200_000, 500_000, 1_000_000, 2_000_000, 5_000_000,
 ]
@@ -81,27 +77,24 @@ function Limits({
     )
   }
 
+  const getChangeHandler = (name: LimitName) =>
+    disabledReason ? undefined : () => setEditedName(name)
+
   return (
     <>
-      <LimitCard label={t('limits.perTxLimit')} limit={card.perTxLimit} />
+      <LimitCard
+        label={t('limits.perTxLimit')}
+        limit={card.perTxLimit}
+        onChange={getChangeHandler('perTxLimit')}
+      />
       <LimitCard
         label={t('limits.dailyLimit')}
         limit={card.dailyLimit}
         usage={{ label: t('limits.usedToday'), amount: card.usedToday }}
+        onChange={getChangeHandler('dailyLimit')}
       />
-      <View>
-        {LIMIT_NAMES.map(name => (
-          <ListRow
-            key={name}
-            icon={PenLine}
-            title={t(`limits.change.${name}`)}
-            isDisabled={disabledReason !== undefined}
-            onPress={() => setEditedName(name)}
-          />
-        ))}
-        <ErrorMessage message={errorMessage} />
-        <Footnote message={disabledReason} />
-      </View>
+      <ErrorMessage message={errorMessage} />
+      <Footnote message={disabledReason} />
       <Notice fill="neutral" icon={ShieldCheck} message={t('limits.hint')} />
       {editedName && (
         <OptionSheet

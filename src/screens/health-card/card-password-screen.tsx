@@ -4,12 +4,15 @@ import { View } from 'react-native'
 import { IconCircle } from '@src/components/icon'
 import { PinEntry } from '@src/components/keypad/pin-entry'
 import { Screen } from '@src/components/screen'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 
 interface CardPasswordScreenProps {
   title: string
   prompt: string
   hint: string
   errorMessage: string | undefined
+  /** True while a sheet covers the keypad. */
+  isDisabled: boolean
   onPassword: (password: string) => void
   onBack: () => void
 }
@@ -19,18 +22,21 @@ export function CardPasswordScreen({
   prompt,
   hint,
   errorMessage,
+  isDisabled,
   onPassword,
   onBack,
 }: CardPasswordScreenProps) {
+  const isShortScreen = useIsShortScreen()
   return (
     <Screen title={title} onBack={onBack}>
       <View className="max-h-48 grow items-center justify-end">
-        <IconCircle icon={HeartPulse} size={56} />
+        {!isShortScreen && <IconCircle icon={HeartPulse} size={56} />}
       </View>
       <PinEntry
         title={prompt}
         subtitle={hint}
         errorMessage={errorMessage}
+        isDisabled={isDisabled}
         onComplete={onPassword}
       />
     </Screen>

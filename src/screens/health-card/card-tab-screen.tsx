@@ -18,14 +18,12 @@ import {
 } from '@src/components/health-card/linked-card'
 import { IconCircle } from '@src/components/icon'
 import { ListRow } from '@src/components/list-row'
-import { Footnote } from '@src/components/message'
-import { Notice } from '@src/components/notice'
+import { ErrorMessage, Footnote } from '@src/components/message'
 import { QueryContent } from '@src/components/query-content'
 import type { QueryState } from '@src/components/query-state'
 import { Screen } from '@src/components/screen'
 import { Section } from '@src/components/section'
 import { ListSkeleton, Skeleton, SkeletonGroup } from '@src/components/skeleton'
-import type { NfcState } from '@src/hooks/use-nfc-availability'
 
 const BENEFITS = [
   { key: 'pay', icon: Pill },
@@ -33,20 +31,32 @@ const BENEFITS = [
   { key: 'history', icon: ReceiptText },
 ] as const
 
-interface CardTabScreenProps extends CardActionsProps {
+interface CardTabScreenProps extends Omit<CardActionsProps, 'isBlocked'> {
   query: QueryState<HealthCard | null>
+  blockedReason?: string
   /** The refusal of the last action. */
   errorMessage?: string
 }
 
 export function CardTabScreen({
   query,
+  nfc,
+  blockedReason,
   errorMessage,
-  ...actionProps
+  onAction,
 }: CardTabScreenProps) {
   const { t } = useTranslation('healthCard')
-  const { nfc } = actionProps
+  const actionProps = { nfc, onAction, isBlocked: blockedReason !== undefined }
   const canLink = query.data === null && nfc.availability !== 'unsupported'
+  // Offline, the banner already gives the reason.
+  const footnote = query.isOffline ? undefined : blockedReason
+  const footer = (canLink || errorMessage || footnote) && (
+    <>
+      <ErrorMessage message={errorMessage} isCentered />
+      <Footnote message={footnote} />
+      {canLink && <LinkActions {...actionProps} />}
+    </>
+  )
   return (
     <Screen
       isTab
@@ -56,18 +66,15 @@ export function CardTabScreen({
           trailing={<LinkStatusBadge card={query.data} />}
         />
       }
-      footer={canLink && <LinkActions {...actionProps} />}
+      footer={footer}
       onRefresh={query.refresh}
     >
-      {errorMessage !== undefined && (
-        <Notice fill="error" message={errorMessage} />
-      )}
       <QueryContent query={query} skeleton={<CardSkeleton />}>
         {card =>
           card ? (
             <LinkedCard card={card} {...actionProps} />
           ) : (
-            <Introduction nfc={nfc} />
+            <Introduction {...actionProps} />
           )
         }
       </QueryContent>
@@ -84,12 +91,12 @@ function LinkStatusBadge({ card }: { card: HealthCard | null | undefined }) {
   return <Badge fill="success" label={t('status.linked')} />
 }
 
-function Introduction({ nfc }: { nfc: NfcState }) {
+function Introduction({ nfc, onAction }: CardActionsProps) {
   const { t } = useTranslation('healthCard')
   return (
     <>
       <BlankCardFace />
-      <NfcNotice {...nfc} />
+      <NfcNotice {...nfc} onTransfer={() => onAction('transfer')} />
       <Section title={t('unlinked.title')}>
         {BENEFITS.map(({ key, icon }) => (
           <ListRow
@@ -103,13 +110,11 @@ function Introduction({ nfc }: { nfc: NfcState }) {
   )
 }
 
-function LinkActions({ nfc, blockedReason, onAction }: CardActionsProps) {
+function LinkActions({ nfc, isBlocked, onAction }: CardActionsProps) {
   const { t } = useTranslation('healthCard')
-  const isDisabled =
-    blockedReason !== undefined || nfc.availability !== 'enabled'
+  const isDisabled = isBlocked || nfc.availability !== 'enabled'
   return (
     <>
-      <Footnote message={blockedReason} />
       <Button
         variant="secondary"
         icon={Nfc}

@@ -6,6 +6,7 @@ import {
 } from '@src/components/banks/bank-account-fields'
 import { Button } from '@src/components/button'
 import { Footnote } from '@src/components/message'
+import { Notice } from '@src/components/notice'
 import { Screen } from '@src/components/screen'
 
 interface WithdrawalAccountScreenProps {
@@ -42,6 +43,7 @@ export function WithdrawalAccountScreen({
       onBack={onBack}
     >
       <BankAccountFields {...fieldsProps} />
+      <Notice fill="neutral" message={t('movement.withdrawalHelp')} />
     </Screen>
   )
 }
