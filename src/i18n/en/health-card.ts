@@ -36,7 +36,7 @@ export const healthCard = {
     transfer: 'Transfer',
     notUpdatedTitle: 'The card updates at its next tap',
     notUpdated:
-      'It left the phone before its copy was updated. The result above still stands.',
+      'The tap ended early, so the card may still store its old balance. The result above still stands.',
   },
   tap: {
     prompt: 'Hold your health card to the phone',
@@ -122,7 +122,7 @@ export const healthCard = {
     newHint: '6 digits that others cannot guess',
     repeat: 'Enter the new password again',
     repeatHint: 'Then tap your card to save it',
-    unchanged: 'The new password must differ from the current one',
+    unchanged: 'It must differ from the current password',
     unknownOutcome:
       "We couldn't tell if the password changed. Try again, and if the old one is refused, use the new one.",
     mismatch: "The passwords don't match. Choose the new password again.",
@@ -159,7 +159,7 @@ export const healthCard = {
   history: {
     financial: {
       emptyTitle: 'No card transactions yet',
-      emptyHint: 'Loads, payments and withdrawals will appear here.',
+      emptyHint: 'Loads and payments will appear here.',
     },
     nonFinancial: {
       emptyTitle: 'No card activity yet',

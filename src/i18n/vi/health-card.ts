@@ -40,7 +40,7 @@ export const healthCard: typeof english = {
     transfer: 'Chuyển tiền',
     notUpdatedTitle: 'Thẻ sẽ cập nhật ở lần chạm sau',
     notUpdated:
-      'Thẻ rời điện thoại trước khi kịp ghi số dư mới. Kết quả ở trên vẫn chính xác.',
+      'Lần chạm bị gián đoạn nên thẻ có thể còn lưu số dư cũ. Kết quả ở trên vẫn chính xác.',
   },
   tap: {
     prompt: 'Áp thẻ y tế vào điện thoại',
