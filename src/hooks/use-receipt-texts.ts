@@ -4,13 +4,15 @@ import type { Transaction } from '@src/api/transactions'
 import { useFormatters } from '@src/hooks/use-formatters'
 import { useTransactionLabels } from '@src/hooks/use-transaction-labels'
 
-const TITLE_KINDS: Partial<
-  Record<Transaction['type'], 'payment' | 'transfer' | 'topUp'>
-> = {
+const TITLE_KINDS = {
   pay: 'payment',
   transfer: 'transfer',
   topup: 'topUp',
-}
+  cardLoad: 'cardLoad',
+  cardToWallet: 'cardToWallet',
+  cardWithdraw: 'withdrawal',
+  payout: 'transfer',
+} as const
 
 /** What the result screen and the shared receipt both say. It leaves out the balance, which is private. */
 export function useReceiptTexts() {
@@ -28,9 +30,7 @@ export function useReceiptTexts() {
       title:
         transaction.failureReason === 'cancelled'
           ? t('result.abandoned')
-          : t(
-              `result.${transaction.status}.${TITLE_KINDS[transaction.type] ?? 'other'}`,
-            ),
+          : t(`result.${transaction.status}.${TITLE_KINDS[transaction.type]}`),
       counterparty: t(isOutgoing ? 'result.to' : 'result.from', {
         name: getTitle(transaction),
       }),

@@ -8,7 +8,7 @@ export const token: typeof english = {
     checking: 'Đang kiểm tra',
   },
   sheet: {
-    title: 'Nhập mã PIN token',
+    title: 'Nhập mã PIN Token',
     forgotPin: 'Quên mã PIN?',
     codeSpent: 'Mã bảo mật tiếp theo sẵn sàng sau {{time}}',
   },
@@ -28,13 +28,13 @@ export const token: typeof english = {
     first: {
       title: 'Bảo vệ tiền bằng mã PIN',
       message: 'Mỗi giao dịch được xác nhận bằng mã PIN 6 số mà chỉ bạn biết.',
-      action: 'Thiết lập token',
+      action: 'Thiết lập Token',
     },
     move: {
-      title: 'Dùng token trên điện thoại này',
+      title: 'Dùng Token trên điện thoại này',
       message:
         'Token của bạn đang ở điện thoại khác. Nhập mã PIN hiện tại để chuyển sang máy này; máy cũ sẽ không thanh toán được nữa.',
-      action: 'Chuyển token sang máy này',
+      action: 'Chuyển Token sang máy này',
     },
     onePhone: 'Chỉ dùng được trên điện thoại này',
     noSms: 'Không phải chờ SMS tại quầy',
@@ -58,11 +58,11 @@ export const token: typeof english = {
     fingerprint: 'Xác nhận bằng vân tay',
     hint: 'Thay cho việc nhập mã PIN',
     enableSummary: 'Để lần sau xác nhận không cần nhập mã',
-    prompt: 'Xác nhận bằng token Medivi',
+    prompt: 'Xác nhận bằng Token Medivi',
     unavailable: 'Chưa xác thực được. Vui lòng nhập mã PIN.',
   },
   setup: {
-    title: 'Thiết lập token',
+    title: 'Thiết lập Token',
     nameTitle: 'Họ và tên của bạn là gì?',
     nameHint: 'Người chuyển tiền sẽ thấy tên này để biết đúng là bạn.',
     nameLabel: 'Họ và tên',

@@ -97,7 +97,7 @@ export function AmountScreen({
             />
           )}
         </View>
-        <View className="min-h-11 flex-row flex-wrap justify-center gap-x-2">
+        <View className="mt-1 min-h-11 flex-row flex-wrap justify-center gap-x-2">
           {suggestAmounts(amount, limits, suggestions).map(suggestion => (
             <Chip
               key={suggestion}

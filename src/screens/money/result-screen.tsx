@@ -156,7 +156,7 @@ function ResultActions({
   return (
     <>
       {' '}
-      {transaction?.status === 'pending' && (
+      {transaction?.status === 'pending' && !isAwaitingCheckout && (
         <Footnote message={t('result.pendingHint')} />
       )}
       {transaction?.status === 'success' && (
