@@ -1,6 +1,8 @@
 import { CameraView, useCameraPermissions } from 'expo-camera'
 import { type ComponentType, type ReactElement, useEffect } from 'react'
-import { AppState, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
+
+import { subscribeToForeground } from '@src/lib/app-state'
 
 export interface CameraPermission {
   status: 'pending' | 'granted' | 'denied'
@@ -22,12 +24,7 @@ export interface Scanner {
 function usePermission(): CameraPermission {
   const [permission, , getPermission] = useCameraPermissions({ request: true })
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', status => {
-      if (status === 'active') void getPermission()
-    })
-    return () => subscription.remove()
-  }, [getPermission])
+  useEffect(() => subscribeToForeground(getPermission), [getPermission])
 
   if (!permission || permission.status === 'undetermined') {
     return { status: 'pending' }

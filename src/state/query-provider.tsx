@@ -3,6 +3,7 @@ import { AppState } from 'react-native'
 import { SWRConfig, type SWRConfiguration } from 'swr'
 
 import { isApiError } from '@src/api/errors'
+import { subscribeToForeground } from '@src/lib/app-state'
 
 import { useConnectivityStore } from './connectivity-store'
 
@@ -13,12 +14,7 @@ const SWR_CONFIG: SWRConfiguration = {
   shouldRetryOnError: error => !isApiError(error),
   isOnline: () => !useConnectivityStore.getState().isOffline,
   isVisible: () => AppState.currentState !== 'background',
-  initFocus: revalidate => {
-    const subscription = AppState.addEventListener('change', status => {
-      if (status === 'active') revalidate()
-    })
-    return () => subscription.remove()
-  },
+  initFocus: subscribeToForeground,
   initReconnect: revalidate =>
     useConnectivityStore.subscribe((state, previous) => {
       if (previous.isOffline && !state.isOffline) revalidate()
