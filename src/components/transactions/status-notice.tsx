@@ -47,7 +47,7 @@ export function StatusNotice({ transaction }: { transaction: Transaction }) {
       return (
         <Notice
           fill="error"
-          title={t('failedTitle')}
+
           message={getFailureMessage(transaction)}
         />
       )

@@ -4,7 +4,6 @@ export const common = {
   change: 'Change',
   clear: 'Clear',
   close: 'Close',
-  confirm: 'Confirm',
   continue: 'Continue',
   done: 'Done',
   loading: 'Loading',

@@ -70,7 +70,6 @@ export const transactions = {
     unclaimed: 'The recipient did not claim it in time.',
     unavailable: 'The bank could not be reached.',
   },
-  failedTitle: 'This did not go through',
   refunded: 'The money is back in your balance.',
   notCharged: 'You were not charged.',
   reversedTitle: 'Reversed by Medivi',

@@ -6,7 +6,6 @@ export const common: typeof english = {
   change: 'Đổi',
   clear: 'Xóa',
   close: 'Đóng',
-  confirm: 'Xác nhận',
   continue: 'Tiếp tục',
   done: 'Xong',
   loading: 'Đang tải',

@@ -74,7 +74,6 @@ export const transactions: typeof english = {
     unclaimed: 'Người nhận không nhận tiền đúng hạn.',
     unavailable: 'Không kết nối được với ngân hàng.',
   },
-  failedTitle: 'Giao dịch không thành công',
   refunded: 'Tiền đã được hoàn lại cho bạn.',
   notCharged: 'Bạn không bị trừ tiền.',
   reversedTitle: 'Medivi đã hoàn giao dịch này',
