@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native'
 import { delay } from 'msw'
 
 import { buildTransaction } from '@dev/fake-api/core'
@@ -126,7 +132,7 @@ test('a render error shows the crash screen, and Retry recovers', async () => {
   adapters.scanner.usePermission.mockImplementation(() => ({
     status: 'granted',
   }))
-  fireEvent.press(retryButton)
+  await fireEventAsync.press(retryButton)
 
   await waitFor(() =>
     expect(screen.queryByText('Something went wrong')).toBeNull(),
