@@ -25,7 +25,9 @@ jest.mock(
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 }
   return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
     measureParentSize: () => viewport,
     measureFirstChildLayout: () => viewport,
     measureItemLayout: () => ({ ...viewport, height: 60 }),
