@@ -4,11 +4,13 @@ from uuid import uuid4
 import pytest
 
 from medivi.bank_cards.models import BankCardOrder
-from medivi.clock import get_now
+from medivi.clock import get_day_start, get_now, get_today
+from medivi.ledger.enums import TransactionType
 from medivi.ledger.models import Transaction
 from medivi.notifications.models import Notification
 from medivi.payments.models import PaymentRequest
 from medivi.pharmacies.models import PharmacyStatus
+from medivi.pharmacy_payouts.job import pay_out_pharmacies
 from medivi_dev.fake_gateway.cards import REFUSED_CARD, SLOW_CARD
 from tests.bank_cards.card_payment import (
     AMOUNT,
@@ -158,3 +160,13 @@ def test_locked_wallet_accepts_a_top_up_but_starts_no_payment(server, customer, 
 
     assert customer.get_balance() == AMOUNT
     assert post_payment(customer, pharmacy).json["code"] == "wallet_locked"
+
+
+def test_payment_is_in_the_next_nightly_payout(clock, server, payment):
+    payment.complete_checkout()
+    clock.move_to((get_day_start(get_today()) + timedelta(days=1, minutes=15)).timestamp())
+
+    server.run_job(pay_out_pharmacies)
+
+    [payout] = server.list_rows(Transaction, Transaction.type == TransactionType.PAYOUT)
+    assert payout.amount == AMOUNT
