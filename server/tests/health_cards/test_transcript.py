@@ -29,7 +29,9 @@ STATEMENT = CardStatement(
 def handshake():
     uid = bytes.fromhex(TRANSCRIPT["personalisation"]["uid"])
     key = derive_card_key(MASTER_KEY, uid, PHONE_KEY_SLOT)
-    return Handshake(key, RND_A, decrypt_card_nonce(key, bytes.fromhex(TRANSCRIPT["nonceResponse"])))
+    return Handshake(
+        key, RND_A, decrypt_card_nonce(key, bytes.fromhex(TRANSCRIPT["nonceResponse"]))
+    )
 
 
 @pytest.fixture
