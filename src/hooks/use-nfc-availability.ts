@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
-import { AppState } from 'react-native'
 
 import { useAdapters } from '@src/adapters/context'
 import type { NfcAvailability } from '@src/adapters/nfc-reader'
+import { subscribeToForeground } from '@src/lib/app-state'
 
 export interface NfcState {
   /** `enabled` until the phone answers, so that most users never see the layout change. */
@@ -19,8 +19,7 @@ export function useNfcAvailability(): NfcState {
     const updateAvailability = () =>
       void nfcReader.getAvailability().then(setAvailability)
     updateAvailability()
-    const subscription = AppState.addEventListener('change', updateAvailability)
-    return () => subscription.remove()
+    return subscribeToForeground(updateAvailability)
   }, [nfcReader])
 
   async function openSettings() {
