@@ -29,7 +29,8 @@ class SmtpMailSender:
         message["From"] = self.sender_address
         message["To"] = recipient
         message["Date"] = formatdate()
-        message["Subject"] = subject
+        # "=?" starts an RFC 2047 encoded word, which `email` would decode, line breaks included.
+        message["Subject"] = subject.replace("=?", "= ?")
         message.set_content(body, cte="quoted-printable")
         with smtplib.SMTP(self.host, self.port, timeout=_TIMEOUT_SECONDS) as connection:
             if self.use_starttls:

@@ -42,7 +42,8 @@ def send_queued_mail(context: Context) -> None:
         try:
             context.adapters.mail.send_mail(message.recipient, message.subject, message.body)
             message.sent_at = get_now()
-        except OSError:
+        except Exception:
+            # Any failure postpones the message, or it would stay first in the queue.
             logger.exception("mail_not_sent", message_id=message.id)
             delay_minutes = min(message.attempt_count**2, _MAX_RETRY_DELAY_MINUTES)
             message.next_attempt_at = get_now() + timedelta(minutes=delay_minutes)

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from medivi.adapters.mail import SmtpMailSender
+from medivi.mail.models import OutboxMessage
 from medivi.mail.outbox import queue_operator_mail, send_queued_mail
 from medivi_dev.mail_inbox import Mail, MailInbox, start_smtp_server
 from tests.support.concurrency import run_concurrently
@@ -40,6 +41,25 @@ def test_line_break_in_a_subject_adds_no_header(server, smtp_inbox):
     server.run_job(send_queued_mail)
 
     assert smtp_inbox.messages[0].subject == "[Medivi] Name To: other@medivi.example"
+
+
+@pytest.mark.parametrize("name", ["=?utf-8?q?a=0AX-Added:_b?=", "=?utf-8?b?/w==?= Bình"])
+def test_encoded_word_in_a_subject_is_not_decoded(server, smtp_inbox, name):
+    queue_mail(server, name)
+
+    server.run_job(send_queued_mail)
+
+    assert smtp_inbox.messages[0].subject.replace(" ", "") == f"[Medivi]{name}".replace(" ", "")
+
+
+def test_unsendable_mail_does_not_block_later_mail(server, smtp_inbox):
+    invalid_message = OutboxMessage(recipient="line\nbreak", subject="Invalid", body="Body")
+    server.run_job(lambda context: context.session.add(invalid_message))
+    queue_mail(server, "Valid")
+
+    server.run_job(send_queued_mail)
+
+    assert [mail.subject for mail in smtp_inbox.messages] == ["[Medivi] Valid"]
 
 
 def test_two_workers_send_each_mail_once(server):
