@@ -155,7 +155,6 @@ function ResultActions({
     transaction?.status === 'pending' && transaction.source === 'bankCard'
   return (
     <>
-      {' '}
       {transaction?.status === 'pending' && !isAwaitingCheckout && (
         <Footnote message={t('result.pendingHint')} />
       )}
