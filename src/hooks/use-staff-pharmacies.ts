@@ -1,14 +1,11 @@
 import { api } from '@src/api/client'
 
-import { useLiveRefresh } from './use-live-updates'
 import { useQuery } from './use-query'
 
 /** The pharmacies that list the user's phone as staff. */
 export function useStaffPharmacies() {
-  return useLiveRefresh(
-    useQuery(
-      '/me/pharmacies',
-      async () => (await api.get('/me/pharmacies')).items,
-    ),
+  return useQuery(
+    '/me/pharmacies',
+    async () => (await api.get('/me/pharmacies')).items,
   )
 }

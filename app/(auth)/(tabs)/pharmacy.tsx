@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 
 import {
   getDocumentImage,
@@ -10,7 +10,11 @@ import {
   useArrivalHaptic,
   useArrivedPayments,
 } from '@src/hooks/use-arrived-payments'
-import { useIsLive, useLiveConnection } from '@src/hooks/use-live-updates'
+import {
+  useIsLive,
+  useLiveConnection,
+  useLiveRefresh,
+} from '@src/hooks/use-live-updates'
 import { usePaymentList } from '@src/hooks/use-payment-list'
 import {
   useComplaints,
@@ -36,7 +40,7 @@ import {
 
 export default function PharmacyTabRoute() {
   const router = useRouter()
-  const pharmacies = useStaffPharmacies()
+  const pharmacies = useLiveRefresh(useStaffPharmacies())
   const selectedId = useSelectedPharmacyStore(state => state.pharmacyId)
   const { pharmacyId: linkedId } = useLocalSearchParams<{
     pharmacyId?: string
@@ -87,10 +91,14 @@ function Branch({
   const isLive = useIsLive()
   useLiveConnection(pharmacy.id, summary.data?.liveUrl)
 
-  const open = (path: string) =>
-    router.push(`/pharmacy-staff/${pharmacy.id}/${path}`)
-  const openPayment = (payment: PharmacyPayment) =>
-    open(`payments/${payment.id}`)
+  const open = useCallback(
+    (path: string) => router.push(`/pharmacy-staff/${pharmacy.id}/${path}`),
+    [router, pharmacy.id],
+  )
+  const openPayment = useCallback(
+    (payment: PharmacyPayment) => open(`payments/${payment.id}`),
+    [open],
+  )
 
   function renderPayments() {
     if (pharmacy.status === 'pending' || pharmacy.status === 'rejected') {

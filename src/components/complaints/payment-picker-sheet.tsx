@@ -35,7 +35,7 @@ export function PaymentPickerSheet({
         keyExtractor={payment => payment.id}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         renderItem={({ item }) => (
-          <PaymentRow hasDate payment={item} onPress={() => onSelect(item)} />
+          <PaymentRow hasDate payment={item} onPress={onSelect} />
         )}
         ListEmptyComponent={
           payments.data ? (

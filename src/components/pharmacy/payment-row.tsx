@@ -1,6 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import Wallet from 'lucide-react-native/icons/wallet'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { PharmacyPayment } from '@src/api/pharmacy'
@@ -27,10 +28,11 @@ export function PaymentStatusBadge({
 interface PaymentRowProps {
   payment: PharmacyPayment
   hasDate?: boolean
-  onPress?: () => void
+  onPress?: (payment: PharmacyPayment) => void
 }
 
-export function PaymentRow({
+// Memoised, because each payment refetches several queries and each response renders the list.
+export const PaymentRow = memo(function PaymentRow({
   payment,
   hasDate = false,
   onPress,
@@ -54,7 +56,7 @@ export function PaymentRow({
       tone={isReversed ? 'secondary' : 'success'}
       isVoid={isReversed}
       badge={<PaymentStatusBadge status={payment.status} />}
-      onPress={onPress}
+      onPress={onPress && (() => onPress(payment))}
     />
   )
-}
+})

@@ -51,11 +51,7 @@ export function ComplaintDetailScreen({
             </Section>
             {payment && (
               <Section title={t('payment')}>
-                <PaymentRow
-                  hasDate
-                  payment={payment}
-                  onPress={() => onOpenPayment(payment)}
-                />
+                <PaymentRow hasDate payment={payment} onPress={onOpenPayment} />
               </Section>
             )}
             {complaint.photoId && (

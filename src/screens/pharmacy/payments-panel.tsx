@@ -105,10 +105,7 @@ export function PaymentsPanel({
         header={header}
         getTimestamp={isSingleDay ? undefined : payment => payment.createdAt}
         renderItem={payment => (
-          <PaymentRow
-            payment={payment}
-            onPress={() => onOpenPayment(payment)}
-          />
+          <PaymentRow payment={payment} onPress={onOpenPayment} />
         )}
         emptyState={
           <EmptyState
