@@ -101,7 +101,7 @@ div[style*='overflow: hidden'] {
   position: fixed;
   z-index: 1000;
   border-radius: 16px;
-  background: #fffffff5;
+  background: white;
   box-shadow: 0 4px 24px #0004;
 }
 

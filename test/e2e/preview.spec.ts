@@ -1,4 +1,4 @@
-import { createPhoneNumber } from './support/backend'
+import { createCustomer, createPhoneNumber } from './support/backend'
 import { expect, test } from './support/fixtures'
 
 test.use({ viewport: { width: 1280, height: 900 }, isMobile: false })
@@ -18,4 +18,21 @@ test('the desktop preview lists the test logins and shows the SMS code in the ph
   await expect(phone.getByRole('status').getByRole('paragraph')).toContainText(
     /\b\d{6}\b/,
   )
+})
+
+test('the preview camera scans a pasted payload and then disappears', async ({
+  app,
+  page,
+}) => {
+  await app.setDevice({ showsTools: true })
+  await app.signIn(await createCustomer({ balance: 500_000 }), '/pay')
+  const phone = page.frameLocator('iframe')
+
+  await phone
+    .getByLabel('QR payload')
+    .fill('medivi://pay?pharmacy=10000008&amount=186000')
+  await phone.getByRole('button', { name: 'Scan', exact: true }).click()
+
+  await expect(phone.getByText(/186,000/).first()).toBeVisible()
+  await expect(phone.getByLabel('QR payload')).toBeHidden()
 })
