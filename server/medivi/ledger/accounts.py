@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from sqlalchemy import ARRAY, BigInteger, any_, bindparam, select, update
+from sqlalchemy import bindparam, select, update
 
 from medivi.context import Context
 from medivi.database import get_table
@@ -32,7 +32,7 @@ class AccountState(NamedTuple):
 _accounts = get_table(Account)
 _SELECT_ACCOUNTS = (
     select(*(_accounts.c[name] for name in AccountState._fields))
-    .where(_accounts.c.id == any_(bindparam("account_ids", type_=ARRAY(BigInteger))))
+    .where(_accounts.c.id.in_(bindparam("account_ids", expanding=True)))
     .order_by(_accounts.c.id)
 )
 _LOCK_ACCOUNTS = _SELECT_ACCOUNTS.with_for_update(key_share=True)

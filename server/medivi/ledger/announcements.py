@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, any_, bindparam, select
+from sqlalchemy import bindparam, select
 
 from medivi.auth.models import User
 from medivi.context import Context
@@ -22,7 +22,7 @@ _users = get_table(User)
 _SELECT_MEMBERS = (
     select(account_members.c.account_id, account_members.c.user_id, _users.c.language)
     .join(_users, _users.c.id == account_members.c.user_id)
-    .where(account_members.c.account_id == any_(bindparam("account_ids", type_=ARRAY(BigInteger))))
+    .where(account_members.c.account_id.in_(bindparam("account_ids", expanding=True)))
 )
 
 

@@ -10,7 +10,7 @@ from medivi.context import Context
 from medivi.database import get_table
 from medivi.ledger.accounts import lock_accounts
 from medivi.ledger.announcements import announce_status
-from medivi.ledger.entries import AccountRef, add_to_daily_total, write_posting
+from medivi.ledger.entries import AccountRef, Side, write_posting
 from medivi.ledger.enums import Posting, SourceType, SystemAccount, TransactionStatus
 from medivi.ledger.limits import check_movement
 from medivi.ledger.models import Transaction
@@ -93,12 +93,6 @@ def _create_transaction(
 def _publish_transaction(
     context: Context, transaction: Transaction, new_balances: dict[int, int]
 ) -> None:
-    day = get_vietnam_date(transaction.created_at)
-    for account_id in new_balances:
-        if account_id == transaction.source_account_id:
-            add_to_daily_total(context, transaction, account_id, day, debit_count=1)
-        else:
-            add_to_daily_total(context, transaction, account_id, day, credit_count=1)
     balances: dict[int, int | None] = dict(new_balances)
     if transaction.initiator_account_id is not None:
         balances.setdefault(transaction.initiator_account_id, None)
@@ -109,13 +103,10 @@ def _publish_transaction(
 def post_transaction(context: Context, movement: Movement) -> Transaction:
     """Check the limits and move the money at once."""
     transaction = _create_transaction(context, movement, TransactionStatus.SUCCESS)
-    new_balances = write_posting(
-        context,
-        transaction,
-        Posting.SETTLEMENT,
-        get_source_account(transaction),
-        get_destination_account(transaction),
-    )
+    day = get_vietnam_date(transaction.created_at)
+    debit = Side(get_source_account(transaction), day)
+    credit = Side(get_destination_account(transaction), day)
+    new_balances = write_posting(context, transaction, Posting.SETTLEMENT, debit, credit)
     _publish_transaction(context, transaction, new_balances)
     return transaction
 
@@ -125,8 +116,8 @@ def post_pending_transaction(context: Context, movement: Movement) -> Transactio
     transaction = _create_transaction(context, movement, TransactionStatus.PENDING)
     new_balances = {}
     if transaction.source_account_id is not None:
-        new_balances = write_posting(
-            context, transaction, Posting.HOLD, transaction.source_account_id, SystemAccount.HOLDS
-        )
+        debit = Side(transaction.source_account_id, get_vietnam_date(transaction.created_at))
+        credit = Side(SystemAccount.HOLDS)
+        new_balances = write_posting(context, transaction, Posting.HOLD, debit, credit)
     _publish_transaction(context, transaction, new_balances)
     return transaction

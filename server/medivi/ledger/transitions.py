@@ -4,18 +4,18 @@ Each function takes a transaction returned by `lock_transaction`, so that two wo
 resolve it.
 """
 
+from datetime import date
 from uuid import UUID
 
-from medivi.clock import get_now, get_today
+from medivi.clock import get_now, get_today, get_vietnam_date
 from medivi.context import Context
 from medivi.ledger.accounts import lock_accounts
 from medivi.ledger.announcements import announce_status
-from medivi.ledger.entries import add_to_daily_total, write_posting
+from medivi.ledger.entries import Side, write_posting
 from medivi.ledger.enums import (
     AccountKind,
     FailureReason,
     Posting,
-    SourceType,
     SystemAccount,
     TransactionStatus,
     TransactionType,
@@ -62,21 +62,17 @@ def settle_transaction(
     lock_accounts(context, [*_get_account_ids(transaction), dest_account_id])
     transaction.dest_account_id = transaction.dest_account_id or dest_account_id
     is_held = transaction.source_account_id is not None
-    new_balances = write_posting(
-        context,
-        transaction,
-        Posting.SETTLEMENT,
-        SystemAccount.HOLDS if is_held else get_source_account(transaction),
-        get_destination_account(transaction),
-    )
+    now = get_now()
     statement_days = get_statement_days(context, transaction)
+    debit = Side(SystemAccount.HOLDS if is_held else get_source_account(transaction))
+    credit_day = statement_days.get(transaction.dest_account_id or 0, get_vietnam_date(now))
+    credit = Side(get_destination_account(transaction), credit_day)
+    new_balances = write_posting(context, transaction, Posting.SETTLEMENT, debit, credit)
     for account_id, balance in new_balances.items():
         if account_id in statement_days:
             set_balance_after(context, transaction, account_id, balance)
         else:
-            add_statement_rows(context, transaction, {account_id: balance}, get_now())
-        day = get_statement_days(context, transaction)[account_id]
-        add_to_daily_total(context, transaction, account_id, day, credit_count=1)
+            add_statement_rows(context, transaction, {account_id: balance}, now)
     _set_status(context, transaction, TransactionStatus.SUCCESS)
 
 
@@ -86,9 +82,10 @@ def fail_transaction(context: Context, transaction: Transaction, reason: Failure
     account_id = transaction.source_account_id
     if account_id is not None:
         lock_accounts(context, [account_id])
-        write_posting(context, transaction, Posting.REFUND, SystemAccount.HOLDS, account_id)
-        day = get_statement_days(context, transaction)[account_id]
-        add_to_daily_total(context, transaction, account_id, day, debit_count=-1)
+        credit = Side(
+            account_id, get_statement_days(context, transaction)[account_id], is_undo=True
+        )
+        write_posting(context, transaction, Posting.REFUND, Side(SystemAccount.HOLDS), credit)
     transaction.failure_reason = reason
     _set_status(context, transaction, TransactionStatus.FAILED)
 
@@ -105,20 +102,17 @@ def reverse_transaction(context: Context, transaction: Transaction) -> None:
             f"less than amount={transaction.amount}"
         )
     statement_days = get_statement_days(context, transaction)
-    add_to_daily_total(
-        context, transaction, recipient.id, statement_days[recipient.id], credit_count=-1
-    )
-    refund_account = get_source_account(transaction)
-    if isinstance(refund_account, int):
-        day = statement_days[refund_account]
-        add_to_daily_total(context, transaction, refund_account, day, debit_count=-1)
-    elif _is_bank_card_payment(transaction) and transaction.initiator_account_id is not None:
-        refund_account = transaction.initiator_account_id
-        add_to_daily_total(context, transaction, refund_account, get_today(), credit_count=1)
-    write_posting(context, transaction, Posting.REVERSAL, recipient.id, refund_account)
+    debit = Side(recipient.id, statement_days[recipient.id], is_undo=True)
+    credit = _get_reversal_credit(transaction, statement_days)
+    write_posting(context, transaction, Posting.REVERSAL, debit, credit)
     _set_status(context, transaction, TransactionStatus.REVERSED)
 
 
-def _is_bank_card_payment(transaction: Transaction) -> bool:
-    """Its reversal credits the payer's wallet, since the gateway contract has no refund."""
-    return transaction.source is SourceType.BANK_CARD and transaction.type is TransactionType.PAY
+def _get_reversal_credit(transaction: Transaction, statement_days: dict[int, date]) -> Side:
+    if transaction.source_account_id is not None:
+        account_id = transaction.source_account_id
+        return Side(account_id, statement_days[account_id], is_undo=True)
+    if transaction.type is TransactionType.PAY and transaction.initiator_account_id is not None:
+        # A bank card payment returns to the payer's wallet: the gateway contract has no refund.
+        return Side(transaction.initiator_account_id, get_today())
+    return Side(get_source_account(transaction))
