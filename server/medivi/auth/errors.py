@@ -36,3 +36,11 @@ class SmsUnavailableError(ApiError):
         en="We couldn't send the text message. Please try again.",
         vi="Chưa gửi được tin nhắn. Vui lòng thử lại.",
     )
+
+
+class VerifiedNameError(ApiError):
+    code = "name_verified"
+    message = LocalizedText(
+        en="Your name comes from your verified ID. Contact Medivi to change it.",
+        vi="Họ tên của bạn được lấy từ CCCD đã xác thực. Vui lòng liên hệ Medivi để thay đổi.",
+    )

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from medivi.auth.errors import VerifiedNameError
 from medivi.auth.models import OtpPurpose, User
 from medivi.auth.otp import consume_otp, send_otp
 from medivi.auth.schemas import OtpResponse, SessionResponse, UserResponse, UserUpdate
@@ -49,8 +50,17 @@ def get_user(context: Context, user_id: UUID) -> User:
     return context.session.get_one(User, user_id)
 
 
+def lock_user(context: Context, user_id: UUID) -> User:
+    """Serialise a user's edits and ID submissions with the operator's decisions on them."""
+    return context.session.get_one(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
 def update_user(context: Context, user_id: UUID, changes: UserUpdate) -> User:
-    user = get_user(context, user_id)
+    user = lock_user(context, user_id)
+    if user.national_id is not None and changes.full_name not in (None, user.full_name):
+        raise VerifiedNameError(field="fullName")
     user.full_name = changes.full_name or user.full_name
     user.language = changes.language or user.language
     return user
