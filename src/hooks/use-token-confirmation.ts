@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router'
+import { useIsFocused, useNavigation, useRouter } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -8,6 +8,7 @@ import { getErrorMessage, isApiError } from '@src/api/errors'
 import { getServerTimeMs } from '@src/api/server-clock'
 import type { Schemas } from '@src/api/types'
 import type { TokenSheetProps } from '@src/components/token/token-sheet'
+import { useAction } from '@src/hooks/use-action'
 import { useServerCountdown } from '@src/hooks/use-server-countdown'
 import { useTokenDevice } from '@src/hooks/use-token-device'
 import {
@@ -48,6 +49,8 @@ function hasUnspentCode({ lastSpentStep }: TokenCredential): boolean {
 export function useTokenConfirmation() {
   const { t } = useTranslation('token')
   const router = useRouter()
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
   const { biometry, haptics } = useAdapters()
   const storage = useTokenStorage()
   const device = useTokenDevice()
@@ -57,12 +60,21 @@ export function useTokenConfirmation() {
     prompt && getNextCodeTimeMs(prompt.credential.lastSpentStep),
   )
 
+  // Biometry needs no typing, so without this a double tap would run `action` twice.
+  const { run: runExclusively } = useAction((task: () => Promise<void>) =>
+    task().catch(setError),
+  )
+
+  // The sheet is drawn above every route, so it would cover one that a link opens.
+  if (prompt && !isFocused) setPrompt(undefined)
+
   async function openPrompt(request: ConfirmationRequest) {
     const credential = await storage.loadCredential()
-    if (!credential) return router.push('/token/setup')
+    if (!credential) return closeAndOpen('/token/setup')
     const biometryType = (await storage.hasPin())
       ? await biometry.getType()
       : null
+    if (!navigation.isFocused()) return
     const newPrompt = { request, credential, biometryType }
     setPrompt(newPrompt)
     if (biometryType && hasUnspentCode(credential) && device.lockSeconds === 0)
@@ -72,7 +84,7 @@ export function useTokenConfirmation() {
   async function submitStoredPin(current: Prompt) {
     try {
       const pin = await storage.loadPin()
-      if (pin) await submitPin(current, pin)
+      if (pin && navigation.isFocused()) await submitPin(current, pin)
     } catch {
       setPrompt({ ...current, errorMessage: t('biometry.unavailable') })
     }
@@ -124,12 +136,12 @@ export function useTokenConfirmation() {
 
   function closeAndOpen(path: string) {
     setPrompt(undefined)
-    router.push(path)
+    if (navigation.isFocused()) router.navigate(path)
   }
 
   function confirm(request: ConfirmationRequest): void {
     setError(undefined)
-    openPrompt(request).catch(setError)
+    void runExclusively(() => openPrompt(request))
   }
 
   const sheetProps: TokenSheetProps = {
@@ -142,8 +154,8 @@ export function useTokenConfirmation() {
     lockSeconds: device.lockSeconds,
     nextCodeSeconds,
     biometryType: prompt?.biometryType ?? null,
-    onPin: pin => prompt && submitPin(prompt, pin),
-    onBiometry: () => prompt && submitStoredPin(prompt),
+    onPin: pin => prompt && runExclusively(() => submitPin(prompt, pin)),
+    onBiometry: () => prompt && runExclusively(() => submitStoredPin(prompt)),
     onForgotPin: () => closeAndOpen('/token/enrol?mode=reset'),
     onClose: () => setPrompt(undefined),
   }

@@ -1,11 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
-import { replyWithError } from '@dev/fake-api/http'
+import { createGate, replyWithError } from '@dev/fake-api/http'
 import { TOKEN_SECRET } from '@dev/fake-api/token'
 import type { ErrorBody } from '@src/api/errors'
 import { getServerTimeMs, syncServerClock } from '@src/api/server-clock'
 import { generateTotpCode, getTotpStep } from '@src/lib/totp'
-import { createFakeAdapters, scanCode } from '@test/fakes/adapters'
+import {
+  createFakeAdapters,
+  type FakeAdapters,
+  scanCode,
+} from '@test/fakes/adapters'
 import {
   advanceTime,
   confirmPayment,
@@ -53,6 +58,15 @@ async function createBiometryAdapters() {
   return adapters
 }
 
+/** Holds the keychain calls that precede the sheet until the returned gate opens. */
+function delayBiometryType(adapters: FakeAdapters) {
+  const gate = createGate()
+  adapters.biometry.getType.mockImplementation(() =>
+    gate.opened.then(() => 'fingerprint'),
+  )
+  return gate
+}
+
 describe('PIN', () => {
   test('a wrong PIN shows the remaining attempts and can be corrected', async () => {
     scriptPayments(
@@ -97,6 +111,18 @@ describe('PIN', () => {
     await waitFor(() =>
       expect(requests[0].body.confirmation.pin).toBe('482913'),
     )
+  })
+
+  test('the sheet closes when a link opens another screen', async () => {
+    await scanFromHome()
+    await pressButton(PAY_BUTTON)
+    await screen.findByText('Enter your token PIN')
+
+    await act(async () => router.navigate('/about'))
+    await act(async () => router.back())
+
+    await screen.findByRole('button', { name: PAY_BUTTON })
+    expect(screen.queryByText('Enter your token PIN')).toBeNull()
   })
 
   test('a phone without a token is taken to the setup', async () => {
@@ -194,6 +220,35 @@ describe('biometry', () => {
 
     await screen.findByText('Payment successful')
     expect(requests[0].body.confirmation.pin).toBe(TEST_PIN)
+  })
+
+  test('a double tap on the button pays once', async () => {
+    const requests = scriptPayments(replyWithTransaction())
+    const adapters = await createBiometryAdapters()
+    await scanFromHome({ adapters })
+    const gate = delayBiometryType(adapters)
+
+    await pressButton(PAY_BUTTON)
+    await pressButton(PAY_BUTTON)
+    await act(async () => gate.open())
+
+    await screen.findByText('Payment successful')
+    expect(requests).toHaveLength(1)
+  })
+
+  test('leaving the review before the prompt opens pays nothing', async () => {
+    const requests = scriptPayments(replyWithTransaction())
+    const adapters = await createBiometryAdapters()
+    await scanFromHome({ adapters })
+    const gate = delayBiometryType(adapters)
+
+    await pressButton(PAY_BUTTON)
+    await act(async () => router.back())
+    await act(async () => gate.open())
+    await advanceTime(1_000)
+
+    expect(adapters.biometry.getSecret).not.toHaveBeenCalled()
+    expect(requests).toEqual([])
   })
 
   test('a cancelled prompt sends nothing and leaves the keypad', async () => {
