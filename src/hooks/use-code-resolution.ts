@@ -1,4 +1,4 @@
-import { useFocusEffect, useRouter } from 'expo-router'
+import { useFocusEffect, useNavigation, useRouter } from 'expo-router'
 import { useCallback, useRef, useState } from 'react'
 
 import { useAdapters } from '@src/adapters/context'
@@ -6,6 +6,8 @@ import { getErrorMessage, isApiError } from '@src/api/errors'
 import { resolveQrPayload } from '@src/api/payments'
 import { getRouteAfterPharmacy, usePayFlow } from '@src/state/pay-flow'
 import { useScannedTransferStore } from '@src/state/scanned-transfer'
+
+const RESCAN_DELAY_MS = 3_000
 
 interface CodeInput {
   payload: string
@@ -24,13 +26,14 @@ interface CodeFailure {
 /** Has the server resolve a scanned, typed or linked code, and opens the next step. */
 export function useCodeResolution() {
   const router = useRouter()
+  const navigation = useNavigation()
   const { haptics } = useAdapters()
   const { setDraft } = usePayFlow()
   const [isResolving, setIsResolving] = useState(false)
   const [failure, setFailure] = useState<CodeFailure>()
   // The camera reports a code on every frame, faster than state updates.
   const isLocked = useRef(false)
-  const refusedPayload = useRef<string>(undefined)
+  const failedScan = useRef<{ payload: string; retryAtMs: number }>(undefined)
 
   useFocusEffect(
     useCallback(() => {
@@ -44,6 +47,7 @@ export function useCodeResolution() {
     initialAmount = 0,
   }: CodeInput) {
     const resolution = await resolveQrPayload(payload)
+    if (!navigation.isFocused()) return
     haptics.tap()
     if (resolution.kind !== 'pharmacy') {
       useScannedTransferStore.getState().setScannedCode({ payload, resolution })
@@ -66,18 +70,26 @@ export function useCodeResolution() {
 
   async function resolveCode(input: CodeInput): Promise<void> {
     const isRepeatedFrame =
-      input.origin === 'camera' && input.payload === refusedPayload.current
+      input.origin === 'camera' &&
+      input.payload === failedScan.current?.payload &&
+      Date.now() < failedScan.current.retryAtMs
     if (isLocked.current || isRepeatedFrame) return
     isLocked.current = true
-    refusedPayload.current = undefined
+    failedScan.current = undefined
     setFailure(undefined)
     setIsResolving(true)
     try {
       await openNextStep(input)
     } catch (error) {
       haptics.notify('error')
-      if (isApiError(error) && input.origin === 'camera')
-        refusedPayload.current = input.payload
+      if (input.origin === 'camera') {
+        // A refusal would only be repeated.
+        const delayMs = isApiError(error) ? Infinity : RESCAN_DELAY_MS
+        failedScan.current = {
+          payload: input.payload,
+          retryAtMs: Date.now() + delayMs,
+        }
+      }
       setFailure({
         input,
         message: getErrorMessage(error),

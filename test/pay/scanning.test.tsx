@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
-import { http, replyWithError } from '@dev/fake-api/http'
+import { createGate, http, replyWithError } from '@dev/fake-api/http'
 import { buildPayablePharmacy, buildQrHandler } from '@dev/fake-api/pay'
 import { fakeApi } from '@dev/fake-api/server'
 import type { ErrorBody } from '@src/api/errors'
@@ -8,19 +9,24 @@ import { createFakeAdapters, scanCode } from '@test/fakes/adapters'
 import { renderApp } from '@test/support/render'
 import { pressButton } from '@test/token/token-helpers'
 
-import { PAY_BUTTON, QR_PAYLOAD, scanFromHome } from './pay-helpers'
+import {
+  advanceTime,
+  PAY_BUTTON,
+  QR_PAYLOAD,
+  scanFromHome,
+} from './pay-helpers'
 
 const UNSUPPORTED: ErrorBody = {
   code: 'unsupported_qr_payload',
   message: 'Unsupported code',
 }
 
-function scriptRefusal(body: ErrorBody) {
+function scriptRefusal(body: ErrorBody, status = 422) {
   const payloads: string[] = []
   fakeApi.use(
     http.post('/qr/resolve', async ({ request }) => {
       payloads.push((await request.json()).payload)
-      return replyWithError(422, body)
+      return replyWithError(status, body)
     }),
   )
   return payloads
@@ -98,6 +104,51 @@ test('the scanner accepts another code after a refusal', async () => {
 
   fakeApi.use(buildQrHandler())
   await scanCode(QR_PAYLOAD)
+
+  expect(
+    await screen.findByRole('button', { name: PAY_BUTTON }),
+  ).toBeOnTheScreen()
+})
+
+test('a code in view is sent again only 3 seconds after a server error', async () => {
+  const payloads = scriptRefusal(
+    { code: 'internal_error', message: 'Server error.' },
+    500,
+  )
+  await renderApp('/pay')
+  await scanCode(QR_PAYLOAD)
+  await screen.findByText('Server error.')
+
+  await scanCode(QR_PAYLOAD)
+  await advanceTime(3_000)
+  expect(payloads).toHaveLength(1)
+  await scanCode(QR_PAYLOAD)
+
+  await waitFor(() => expect(payloads).toHaveLength(2))
+})
+
+test('a response that arrives after the scanner was closed opens nothing', async () => {
+  const gate = createGate()
+  fakeApi.use(buildQrHandler())
+  fakeApi.use(http.post('/qr/resolve', () => gate.opened))
+  const { getPathname } = await renderApp('/')
+  await pressButton('Pay QR')
+  await scanCode(QR_PAYLOAD)
+
+  await pressButton('Close')
+  gate.open()
+  await advanceTime(1_000)
+
+  expect(getPathname()).toBe('/')
+})
+
+test('a second payment link replaces the refusal of the first', async () => {
+  scriptRefusal(UNSUPPORTED)
+  await renderApp('/pay?payload=first')
+  await screen.findByText('Unsupported code')
+
+  fakeApi.use(buildQrHandler())
+  await act(async () => router.navigate('/pay?payload=second'))
 
   expect(
     await screen.findByRole('button', { name: PAY_BUTTON }),

@@ -36,7 +36,11 @@ export default function PayRoute() {
     )
   }
   return payload ? (
-    <LinkedCode payload={payload} initialAmount={parseAmount(params.amount)} />
+    <LinkedCode
+      key={payload}
+      payload={payload}
+      initialAmount={parseAmount(params.amount)}
+    />
   ) : (
     <Scanner />
   )
