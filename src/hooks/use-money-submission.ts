@@ -1,5 +1,5 @@
-import { useRouter } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useIsFocused, useRouter } from 'expo-router'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useAdapters } from '@src/adapters/context'
@@ -18,6 +18,7 @@ import {
 import type { SubmissionRequest } from '@src/lib/funding-source'
 import { useSessionStore } from '@src/state/session-store'
 import {
+  deferStoredSubmission,
   removeSubmission,
   saveSubmission,
   useDeferredSubmissionStore,
@@ -35,10 +36,12 @@ interface MoneyRequest extends Omit<ConfirmationRequest, 'action'> {
 export function useMoneySubmission({ onDone }: { onDone?: () => void } = {}) {
   const { t } = useTranslation('pay')
   const router = useRouter()
+  const isFocused = useIsFocused()
   const { createUuid } = useAdapters()
   const userId = useSessionStore(state => state.session?.userId)
   const refreshQueries = useRefreshQueries()
   const token = useTokenConfirmation()
+  const isSending = useRef(false)
   const [sent, setSent] = useState<SentSubmission>()
   const result = useSubmissionResult(
     sent,
@@ -57,25 +60,35 @@ export function useMoneySubmission({ onDone }: { onDone?: () => void } = {}) {
     if (token.error) void refreshQueries()
   }, [token.error, refreshQueries])
 
+  // Once the route is covered or removed, background recovery reports an unknown outcome.
+  const deferUnknownOutcome = useEffectEvent(() => {
+    if (userId && (isSending.current || result?.isChecking))
+      void deferStoredSubmission(userId)
+  })
+  useEffect(() => {
+    if (isFocused) return () => deferUnknownOutcome()
+  }, [isFocused])
+
   function submit({ send, summary, showsOwnProgress }: MoneyRequest): void {
     if (blockedReason || !userId) return
     token.confirm({
       summary,
       showsOwnProgress,
       async action(getConfirmation) {
-        const submission = { idempotencyKey: createUuid(), summary }
+        const idempotencyKey = createUuid()
+        const submission = { idempotencyKey, summary }
         await saveSubmission(userId, submission)
+        isSending.current = true
         try {
-          const transaction = await send({
-            idempotencyKey: submission.idempotencyKey,
-            getConfirmation,
-          })
+          const transaction = await send({ idempotencyKey, getConfirmation })
           if (transaction) setSent({ ...submission, transaction })
-          else await removeSubmission(userId)
+          else await removeSubmission(userId, idempotencyKey)
         } catch (error) {
           if (!isApiError(error)) return setSent(submission)
-          await removeSubmission(userId)
+          await removeSubmission(userId, idempotencyKey)
           throw error
+        } finally {
+          isSending.current = false
         }
       },
     })

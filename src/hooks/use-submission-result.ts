@@ -12,7 +12,6 @@ import { useShareReceipt } from '@src/hooks/use-share-receipt'
 import type { ResultScreenProps } from '@src/screens/money/result-screen'
 import { useSessionStore } from '@src/state/session-store'
 import {
-  deferStoredSubmission,
   removeSubmission,
   type Submission,
 } from '@src/state/unresolved-submission'
@@ -85,7 +84,8 @@ export function useSubmissionResult(
 
   const handleOutcome = useEffectEvent(
     (knownStatus: keyof typeof HAPTIC_TYPES) => {
-      if (userId) void removeSubmission(userId)
+      if (userId && submission)
+        void removeSubmission(userId, submission.idempotencyKey)
       haptics.notify(HAPTIC_TYPES[knownStatus])
       void refreshQueries()
     },
@@ -93,11 +93,6 @@ export function useSubmissionResult(
   useEffect(() => {
     if (status) handleOutcome(status)
   }, [status])
-
-  const handleUnmount = useEffectEvent(() => {
-    if (isChecking && userId) void deferStoredSubmission(userId)
-  })
-  useEffect(() => () => handleUnmount(), [])
 
   usePreventRemove(
     submission !== undefined && !isDone,

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 
+import { useSessionStore } from './session-store'
+
 /** A money request whose outcome the user has not seen yet. */
 export interface Submission {
   idempotencyKey: string
@@ -27,14 +29,25 @@ export function saveSubmission(
   return AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(submission))
 }
 
-export function removeSubmission(userId: string): Promise<void> {
-  return AsyncStorage.removeItem(getStorageKey(userId))
+async function loadSubmission(userId: string): Promise<Submission | undefined> {
+  const json = await AsyncStorage.getItem(getStorageKey(userId))
+  return json ? (JSON.parse(json) as Submission) : undefined
+}
+
+/** Does nothing if a later submission has replaced the one with `idempotencyKey`. */
+export async function removeSubmission(
+  userId: string,
+  idempotencyKey: string,
+): Promise<void> {
+  if ((await loadSubmission(userId))?.idempotencyKey === idempotencyKey) {
+    await AsyncStorage.removeItem(getStorageKey(userId))
+  }
 }
 
 /** Hands the stored submission of `userId`, if any, to background recovery. */
 export async function deferStoredSubmission(userId: string): Promise<void> {
-  const json = await AsyncStorage.getItem(getStorageKey(userId))
-  useDeferredSubmissionStore.setState({
-    submission: json ? (JSON.parse(json) as Submission) : undefined,
-  })
+  const submission = await loadSubmission(userId)
+  if (useSessionStore.getState().session?.userId === userId) {
+    useDeferredSubmissionStore.setState({ submission })
+  }
 }

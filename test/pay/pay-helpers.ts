@@ -6,7 +6,7 @@ import { buildQrHandler } from '@dev/fake-api/pay'
 import { fakeApi } from '@dev/fake-api/server'
 import type { Schemas } from '@src/api/types'
 import { type FakeAdapters, scanCode } from '@test/fakes/adapters'
-import { renderApp } from '@test/support/render'
+import { renderApp, TEST_SESSION } from '@test/support/render'
 import {
   createEnrolledAdapters,
   pressButton,
@@ -16,6 +16,7 @@ import {
 
 export const QR_PAYLOAD = 'medivi://pay?pharmacy=10000008&amount=186000'
 export const PAY_BUTTON = /^Pay 186,000/
+export const STORAGE_KEY = `unresolved-submission/${TEST_SESSION.userId}`
 
 type Reply = () => Response | Promise<Response>
 
