@@ -11,6 +11,7 @@ import {
 } from 'react-native-keychain'
 
 import { i18n } from '@src/i18n'
+import { waitUntilActive } from '@src/lib/app-state'
 
 export type BiometryType = 'face' | 'fingerprint'
 
@@ -66,6 +67,9 @@ export const nativeBiometry: Biometry = {
     const credentials = await getGenericPassword(
       buildOptions(key, prompt),
     ).catch(ignoreFailedPrompt)
+    // The secret arrives before the Face ID prompt has closed, and an inactive app cannot start
+    // an NFC session or the in-app browser.
+    await waitUntilActive()
     return credentials ? credentials.password : null
   },
   async removeSecret(key) {

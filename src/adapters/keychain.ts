@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import {
   ACCESSIBLE,
+  getAllGenericPasswordServices,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
@@ -13,8 +15,19 @@ export interface Keychain {
   remove: (key: string) => Promise<void>
 }
 
+const INITIALIZED_KEY = 'keychain-initialized'
+
+/** Deleting the app on iOS erases AsyncStorage but keeps the keychain, and the session in it. */
+async function erasePreviousInstallation(): Promise<void> {
+  if (await AsyncStorage.getItem(INITIALIZED_KEY)) return
+  const services = await getAllGenericPasswordServices({ skipUIAuth: true })
+  await Promise.all(services.map(service => resetGenericPassword({ service })))
+  await AsyncStorage.setItem(INITIALIZED_KEY, 'true')
+}
+
 export const nativeKeychain: Keychain = {
   async get(key) {
+    await erasePreviousInstallation()
     const credentials = await getGenericPassword({ service: key })
     return credentials ? credentials.password : null
   },

@@ -7,3 +7,14 @@ export function subscribeToForeground(listener: () => void): () => void {
   })
   return () => subscription.remove()
 }
+
+/** Waits while iOS reports the app as inactive, as it does under a system prompt. */
+export function waitUntilActive(): Promise<void> {
+  return new Promise(resolve => {
+    if (AppState.currentState !== 'inactive') return resolve()
+    const unsubscribe = subscribeToForeground(() => {
+      unsubscribe()
+      resolve()
+    })
+  })
+}

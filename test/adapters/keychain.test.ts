@@ -1,12 +1,16 @@
+import { AppState } from 'react-native'
 import * as Library from 'react-native-keychain'
 
 import { nativeBiometry } from '@src/adapters/biometry'
 import { nativeKeychain } from '@src/adapters/keychain'
+import { changeAppState } from '@test/support/app-state'
 
 jest.mock('react-native-keychain', () => ({
   ...jest.requireActual('react-native-keychain/src/enums'),
+  getAllGenericPasswordServices: jest.fn(async () => ['session']),
   getGenericPassword: jest.fn(),
   getSupportedBiometryType: jest.fn(),
+  resetGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }))
 
@@ -30,6 +34,17 @@ describe('keychain', () => {
     library.getGenericPassword.mockResolvedValue(false)
 
     expect(await nativeKeychain.get('key')).toBeNull()
+  })
+
+  test("only the first read erases a previous installation's items", async () => {
+    library.resetGenericPassword.mockClear()
+
+    await nativeKeychain.get('session')
+    await nativeKeychain.get('session')
+
+    expect(library.resetGenericPassword.mock.calls).toEqual([
+      [{ service: 'session' }],
+    ])
   })
 
   test('binds an item to this device', async () => {
@@ -97,6 +112,26 @@ describe('biometry', () => {
     library.getGenericPassword.mockRejectedValue({ code })
 
     expect(await nativeBiometry.getSecret('key', 'Confirm')).toBeNull()
+  })
+
+  test('returns a secret only once the app is active again', async () => {
+    library.getGenericPassword.mockResolvedValue({
+      ...WRITE_RESULT,
+      username: 'key',
+      password: '482913',
+    })
+    const onSecret = jest.fn()
+    jest.useFakeTimers()
+    AppState.currentState = 'inactive'
+
+    const reading = nativeBiometry.getSecret('key', 'Confirm').then(onSecret)
+    await jest.runAllTimersAsync()
+    expect(onSecret).not.toHaveBeenCalled()
+    AppState.currentState = 'active'
+    changeAppState('active')
+
+    await reading
+    expect(onSecret).toHaveBeenCalledWith('482913')
   })
 
   test('rethrows a storage fault', async () => {
