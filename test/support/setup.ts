@@ -12,6 +12,7 @@ import { useSessionStore } from '@src/state/session-store'
 import { FakeWebSocket } from '@test/fakes/web-socket'
 
 import { findInaccessibleControls } from './accessibility'
+import { findBareStrings } from './bare-strings'
 
 configure({ asyncUtilTimeout: 5_000 })
 setApiUrl(FAKE_API_URL)
@@ -30,7 +31,9 @@ beforeEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState())
 })
 
-// Every state that a test ends in is also an accessibility test.
+// Every state that a test ends in is also checked for accessibility and for bare strings.
 afterEach(() => {
-  if (!screen.isDetached) expect(findInaccessibleControls(screen)).toEqual([])
+  if (screen.isDetached) return
+  expect(findInaccessibleControls(screen)).toEqual([])
+  expect(findBareStrings(screen)).toEqual([])
 })
