@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router'
+import { useNavigation, useRouter } from 'expo-router'
 
 import { useAction } from '@src/hooks/use-action'
 import { useBankAccountForm } from '@src/hooks/use-bank-account-form'
@@ -8,13 +8,14 @@ import { useHealthCardFlow } from '@src/state/health-card-flow'
 
 export default function CardWithdrawalRoute() {
   const router = useRouter()
+  const navigation = useNavigation()
   const { draft, setDraft } = useHealthCardFlow()
   const form = useBankAccountForm()
   const blockedReason = useMoneyBlockedReason()
 
   const submission = useAction(async () => {
     const bankAccount = await form.verify()
-    if (!bankAccount) return
+    if (!bankAccount || !navigation.isFocused()) return
     setDraft({ operation: 'withdraw', bankAccount, amount: draft?.amount ?? 0 })
     router.push('/health-card/amount')
   })

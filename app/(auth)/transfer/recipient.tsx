@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router'
+import { Redirect, router, useNavigation } from 'expo-router'
 
 import type { Recipient } from '@src/api/transfers'
 import { useBanks } from '@src/hooks/use-banks'
@@ -14,6 +14,7 @@ export default function RecipientRoute() {
 }
 
 function RecipientStep({ draft }: { draft: TransferDraft }) {
+  const navigation = useNavigation()
   const { setDraft } = useTransferDraft()
   const form = useDestinationForm(draft.destination)
   const banks = useBanks()
@@ -21,6 +22,8 @@ function RecipientStep({ draft }: { draft: TransferDraft }) {
   const { type } = form.input
 
   function goToNextStep(recipient: Recipient) {
+    // The user may have gone back while the recipient was looked up.
+    if (!navigation.isFocused()) return
     setDraft({ ...draft, destination: form.input, recipient })
     router.push(draft.isAmountFixed ? '/transfer/review' : '/transfer/amount')
   }
