@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { AppState } from 'react-native'
 
 import {
   type AppNotification,
   fetchNotifications,
 } from '@src/api/notifications'
+import { subscribeToForeground } from '@src/lib/app-state'
 
 import type { PushChannel, PushListener } from './push-channel'
 
@@ -51,13 +51,11 @@ export function createPollingPushChannel(): PushChannel {
       lastPoll = lastPoll.then(deliverNewItems).catch(() => undefined)
     }
 
-    const subscription = AppState.addEventListener('change', status => {
-      if (status === 'active') schedulePoll()
-    })
+    const unsubscribe = subscribeToForeground(schedulePoll)
     schedulePoll()
     return () => {
       isRegistered = false
-      subscription.remove()
+      unsubscribe()
     }
   }
 

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, useState } from 'react'
-import { AppState } from 'react-native'
 
 import { useAdapters } from '@src/adapters/context'
+import { subscribeToForeground } from '@src/lib/app-state'
 import { type Coordinates, roundCoordinates } from '@src/lib/map/coordinates'
 import { DEFAULT_RADIUS_KM } from '@src/lib/map/search-radius'
 import { type City, DEFAULT_CITY, getCity } from '@src/lib/provinces'
@@ -56,13 +56,11 @@ export function useSearchArea(): SearchArea {
   // Android's permission prompt also triggers 'active', so only a visit to the settings retries.
   useEffect(() => {
     if (!isInSettings) return
-    const subscription = AppState.addEventListener('change', status => {
-      if (status !== 'active') return
+    return subscribeToForeground(() => {
       setIsInSettings(false)
       // Clearing the failure returns to Near me.
       cancelLocating()
     })
-    return () => subscription.remove()
   }, [isInSettings, cancelLocating])
 
   const city = getCity(cityCode) ?? DEFAULT_CITY

@@ -16,7 +16,7 @@ function getFilterKey({ range, type }: StatementFilter): string[] {
 }
 
 export function useRecentTransactions() {
-  return useQuery(['/transactions', 'recent'], async () => {
+  return useQuery('recent-transactions', async () => {
     const page = await listTransactions({}, { limit: RECENT_TRANSACTION_COUNT })
     return page.items
   })
