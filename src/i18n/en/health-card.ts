@@ -88,7 +88,7 @@ export const healthCard = {
     cardNo: 'Card number',
     link: 'Wallet',
     linkState: {
-      own: 'Linked to yours',
+      own: 'Linked to your wallet',
       other: 'Linked to another wallet',
       none: 'Not linked',
     },
@@ -171,7 +171,7 @@ export const healthCard = {
     perTxLimit: 'Per transaction',
     dailyLimit: 'Per day',
     usedToday: 'Used today',
-    hint: 'Lower limits protect your money if the card is lost. The daily total restarts at 00:00, Vietnam time.',
+    hint: 'Lower limits protect your money if the card is lost. Daily limits reset at 00:00 Vietnam time.',
     summary: '{{name}}: {{amount}}',
     saved: 'Limit changed',
   },

@@ -17,7 +17,7 @@ export const pay = {
     askForCode: 'Ask the pharmacist for their Medivi code',
     codeLabel: 'Pharmacy code',
     codeHint: "The 8 digits under the pharmacy's QR code",
-    codeInvalid: 'A pharmacy code has 8 digits',
+    codeInvalid: 'A pharmacy code has 8 digits.',
     blockedTitle: "You can't pay right now",
   },
   branch: {
@@ -30,7 +30,7 @@ export const pay = {
     available: '{{amount}} available',
     addNote: 'Add a note',
     notePlaceholder: 'For example: cough medicine',
-    noteTooLong: 'A note has at most {{limit}} characters',
+    noteTooLong: 'A note has at most {{limit}} characters.',
     review: 'Review',
   },
   violation: {
@@ -43,7 +43,6 @@ export const pay = {
   review: {
     verified: 'Registered pharmacy',
     payWith: 'Pay with',
-    change: 'Change',
     changeSource: 'Change how you pay',
     balanceAfter: 'Balance after',
     fixedAmount: 'The pharmacy set this amount',
@@ -63,7 +62,7 @@ export const pay = {
       transfer: 'Transfer successful',
       topUp: 'Top-up successful',
       cardLoad: 'Card load successful',
-      cardToWallet: 'Move to wallet successful',
+      cardToWallet: 'Moved to your wallet',
       withdrawal: 'Withdrawal successful',
     },
     pending: {

@@ -21,7 +21,7 @@ export const profile = {
       action: 'Verify my ID',
     },
     pending: {
-      title: 'In review',
+      title: 'Pending review',
       message:
         "We're checking your ID. You'll get a notification when it's done.",
       action: 'Correct my details',

@@ -66,7 +66,7 @@ export const token = {
     nameHint: 'People who send you money see it, so they know it is you.',
     nameLabel: 'Full name',
     namePlaceholder: 'As on your ID card',
-    nameRequired: 'Enter your full name',
+    nameRequired: 'Enter your full name.',
     currentPin: 'Enter your current PIN',
     currentPinHint: 'The 6 digits you confirm payments with',
     newPin: 'Choose a 6-digit PIN',

@@ -38,7 +38,7 @@ export const wallet = {
   },
   topUp: {
     title: 'Top-up guide',
-    bankCard: 'Top up with a bank card',
+    bankCard: 'Top up by bank card',
     bankCardHint: 'Arrives at once, with no fee',
     bankTransfer: 'Or make a bank transfer',
     qrLabel: 'VietQR code for topping up your wallet',

@@ -32,13 +32,13 @@ export const bankCard: typeof english = {
     summary: '{{amount}} vào ví của bạn',
   },
   checkout: {
-    processing: 'Ngân hàng chưa trả kết quả. Bạn đừng thanh toán lại.',
+    processing: 'Ngân hàng chưa trả kết quả. Vui lòng không thanh toán lại.',
     open: 'Mở trang thanh toán',
     openFailed: 'Không mở được trang thanh toán. Vui lòng thử lại.',
     cancel: 'Hủy thanh toán',
-    cancelTitle: 'Hủy giao dịch này?',
+    cancelTitle: 'Hủy thanh toán này?',
     cancelMessage:
-      'Chúng tôi sẽ kiểm tra để chắc chắn thẻ của bạn chưa bị trừ tiền.',
+      'Medivi sẽ kiểm tra để chắc chắn thẻ của bạn chưa bị trừ tiền.',
     keep: 'Tiếp tục chờ',
   },
 }

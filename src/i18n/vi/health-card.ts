@@ -118,7 +118,7 @@ export const healthCard: typeof english = {
   changePassword: {
     title: 'Đổi mật khẩu',
     current: 'Nhập mật khẩu thẻ hiện tại',
-    new: 'Chọn mật khẩu mới',
+    new: 'Tạo mật khẩu mới',
     currentHint: 'Vui lòng cầm sẵn thẻ y tế',
     newHint: '6 chữ số mà người khác khó đoán',
     repeat: 'Nhập lại mật khẩu mới',
@@ -126,7 +126,7 @@ export const healthCard: typeof english = {
     unchanged: 'Mật khẩu mới phải khác mật khẩu hiện tại',
     unknownOutcome:
       'Chưa rõ mật khẩu đã đổi hay chưa. Hãy thử lại; nếu mật khẩu cũ bị từ chối, hãy dùng mật khẩu mới.',
-    mismatch: 'Mật khẩu không khớp. Vui lòng chọn lại mật khẩu mới.',
+    mismatch: 'Mật khẩu không khớp. Vui lòng tạo lại mật khẩu mới.',
     doneTitle: 'Đổi mật khẩu thành công',
     done: 'Từ bây giờ hãy dùng mật khẩu mới.',
   },
@@ -145,8 +145,8 @@ export const healthCard: typeof english = {
     withdraw: 'Rút tiền',
     pay: 'Thanh toán',
     toWallet: 'Chuyển về ví',
-    transferIn: 'Nhận chuyển tiền',
-    reversal: 'Hoàn hoặc đảo giao dịch',
+    transferIn: 'Nhận tiền',
+    reversal: 'Hoàn giao dịch',
     read: 'Đọc thẻ',
     link: 'Liên kết ví',
     unlink: 'Hủy liên kết ví',

@@ -2,7 +2,7 @@ import type { more as english } from '../en/more'
 
 export const more: typeof english = {
   title: 'Thêm',
-  addName: 'Thêm họ tên',
+  addName: 'Thêm họ và tên',
   profile: 'Hồ sơ',
   groups: {
     payments: 'Thanh toán',

@@ -22,7 +22,7 @@ export const profile: typeof english = {
       action: 'Xác thực ngay',
     },
     pending: {
-      title: 'Đang duyệt',
+      title: 'Chờ duyệt',
       message:
         'Medivi đang kiểm tra CCCD. Bạn sẽ nhận thông báo khi có kết quả.',
       action: 'Sửa thông tin',

@@ -5,9 +5,9 @@ export const transactions: typeof english = {
     pay: 'Thanh toán',
     transfer: 'Chuyển tiền',
     topup: 'Nạp tiền',
-    cardLoad: 'Nạp thẻ',
-    cardWithdraw: 'Rút tiền từ thẻ',
-    cardToWallet: 'Thẻ về ví',
+    cardLoad: 'Nạp thẻ y tế',
+    cardWithdraw: 'Rút từ thẻ y tế',
+    cardToWallet: 'Chuyển về ví',
     payout: 'Quyết toán',
   },
   paidBy: {

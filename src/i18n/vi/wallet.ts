@@ -37,7 +37,7 @@ export const wallet: typeof english = {
     usedThisMonth: 'Đã dùng tháng này',
     remaining: 'Còn lại',
     limitsNote:
-      'Hạn mức ngày được đặt lại lúc 00:00. Giao dịch đang xử lý được tính vào hạn mức, giao dịch thất bại thì không.',
+      'Hạn mức ngày được tính lại từ 00:00, giờ Việt Nam. Giao dịch đang xử lý được tính vào hạn mức, giao dịch thất bại thì không.',
   },
   topUp: {
     title: 'Hướng dẫn nạp tiền',

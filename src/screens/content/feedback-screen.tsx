@@ -73,7 +73,7 @@ export function FeedbackScreen({
 
   return (
     <Screen
-      title={t('feedback.title')}
+      title={t(transaction ? 'feedback.transactionTitle' : 'feedback.title')}
       onBack={onBack}
       footer={
         <>

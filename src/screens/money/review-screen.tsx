@@ -150,7 +150,7 @@ function SourceCard({
   source: ReviewedSource
   onChange?: () => void
 }) {
-  const { t } = useTranslation('pay')
+  const { t } = useTranslation(['pay', 'common'])
   const { describeBalance } = useAmountTexts()
   return (
     <View className="gap-1.5">
@@ -167,7 +167,7 @@ function SourceCard({
           trailing={
             onChange && (
               <LinkButton
-                label={t('review.change')}
+                label={t('common:change')}
                 accessibilityLabel={t('review.changeSource')}
                 onPress={onChange}
               />
