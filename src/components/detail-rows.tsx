@@ -34,30 +34,30 @@ interface DetailRowsProps {
   isPlain?: boolean
 }
 
-/** Labels on the left, values on the right. */
+/** Labels on the left, values on the right. A value that does not fit moves to the next line. */
 export function DetailRows({ rows, isPlain = false }: DetailRowsProps) {
   const { t } = useTranslation()
   const copyText = useCopyText()
   const content = rows
     .filter(row => row.value)
     .map(({ label, value, tone, copyValue }) => (
-      <View key={label} className="flex-row items-start gap-4 py-2">
-        <Text tone="secondary" className="max-w-[50%]">
-          {label}
-        </Text>
-        <Text weight="medium" tone={tone} className="flex-1 text-right">
-          {value}
-        </Text>
-        {copyValue !== undefined && (
-          <IconButton
-            icon={Copy}
-            size={18}
-            tone="primary"
-            label={t('copyLabel', { label })}
-            className="-my-[11px] -ml-5 -mr-3"
-            onPress={() => copyText(copyValue)}
-          />
-        )}
+      <View key={label} className="flex-row flex-wrap gap-x-3 py-2">
+        <Text tone="secondary">{label}</Text>
+        <View className="max-w-full grow flex-row items-start justify-end">
+          <Text weight="medium" tone={tone} className="shrink text-right">
+            {value}
+          </Text>
+          {copyValue !== undefined && (
+            <IconButton
+              icon={Copy}
+              size={18}
+              tone="primary"
+              label={t('copyLabel', { label })}
+              className="-my-[11px] -ml-1 -mr-3"
+              onPress={() => copyText(copyValue)}
+            />
+          )}
+        </View>
       </View>
     ))
   if (isPlain) return <View>{content}</View>

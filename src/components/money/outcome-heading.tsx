@@ -9,6 +9,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated'
 
 import { Text } from '@src/components/text'
 import { useAnnouncement } from '@src/hooks/use-announcement'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 import { colors } from '@src/theme/colors'
 
 const STYLES = {
@@ -36,24 +37,24 @@ export function OutcomeHeading({
   children,
 }: OutcomeHeadingProps) {
   const { Glyph, halo, disc } = STYLES[status]
+  // A pending result has a notice and actions below it, which must stay in view.
+  const isCompact = useIsShortScreen() || status === 'pending'
   useAnnouncement(title)
   return (
     <View className="items-center">
       <Animated.View key={status} aria-hidden entering={ZoomIn.duration(250)}>
         <View
-          className={clsx(
-            'h-32 w-32 items-center justify-center rounded-full',
-            halo,
-          )}
+          className={clsx('rounded-full', isCompact ? 'p-3' : 'p-[26px]', halo)}
         >
           <View
             className={clsx(
-              'h-[76px] w-[76px] items-center justify-center rounded-full',
+              'items-center justify-center rounded-full',
+              isCompact ? 'h-14 w-14' : 'h-[76px] w-[76px]',
               disc,
             )}
           >
             {Glyph ? (
-              <Glyph size={36} color={colors.white} />
+              <Glyph size={isCompact ? 28 : 36} color={colors.white} />
             ) : (
               <ActivityIndicator size="large" color={colors.white} />
             )}
@@ -64,7 +65,7 @@ export function OutcomeHeading({
         role="heading"
         variant="heading"
         weight="bold"
-        className="mt-5 text-center"
+        className={clsx('text-center', isCompact ? 'mt-3' : 'mt-5')}
       >
         {title}
       </Text>

@@ -8,6 +8,7 @@ import { Card } from '@src/components/card'
 import { Icon, IconCircle } from '@src/components/icon'
 import { ListRow } from '@src/components/list-row'
 import { Text } from '@src/components/text'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 
 export interface Payee {
   name: string
@@ -40,10 +41,15 @@ export function PayeeCard({ payee }: { payee: Payee }) {
 
 export function PayeeHeading({ payee }: { payee: Payee }) {
   const { t } = useTranslation('pay')
+  const isShortScreen = useIsShortScreen()
   return (
     <View className="items-center">
-      <PayeeAvatar payee={payee} size={56} />
-      <View className="mt-2 flex-row items-center gap-1.5">
+      {!isShortScreen && (
+        <View className="mb-2">
+          <PayeeAvatar payee={payee} size={56} />
+        </View>
+      )}
+      <View className="flex-row items-center gap-1.5">
         <Text variant="heading" className="shrink text-center">
           {payee.name}
         </Text>

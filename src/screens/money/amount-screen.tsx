@@ -57,6 +57,7 @@ export function AmountScreen({
   const violation = findAmountViolation(amount, limits)
   // Every amount passes below the minimum while it is typed, so that is a hint, not an error.
   const isBelowMinimum = violation?.kind === 'minimum'
+  const hasError = violation !== undefined && !isBelowMinimum
 
   return (
     <Screen
@@ -85,7 +86,7 @@ export function AmountScreen({
       <View className="grow justify-center gap-2">
         <AmountWithWords amount={amount} />
         <View className="min-h-5">
-          {violation && !isBelowMinimum ? (
+          {hasError ? (
             <ErrorMessage message={describeViolation(violation)} isCentered />
           ) : (
             <Footnote
@@ -97,15 +98,17 @@ export function AmountScreen({
             />
           )}
         </View>
-        <View className="mt-1 min-h-11 flex-row flex-wrap justify-center gap-x-2">
-          {suggestAmounts(amount, limits, suggestions).map(suggestion => (
-            <Chip
-              key={suggestion}
-              label={formatNumber(suggestion)}
-              onPress={() => setAmount(suggestion)}
-            />
-          ))}
-        </View>
+        {!(hasError && isShortScreen) && (
+          <View className="mt-1 min-h-11 flex-row flex-wrap justify-center gap-x-2">
+            {suggestAmounts(amount, limits, suggestions).map(suggestion => (
+              <Chip
+                key={suggestion}
+                label={formatNumber(suggestion)}
+                onPress={() => setAmount(suggestion)}
+              />
+            ))}
+          </View>
+        )}
       </View>
       {hasNote && <NoteField note={note} onChange={setNote} />}
     </Screen>

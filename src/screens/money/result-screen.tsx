@@ -83,6 +83,7 @@ function TransactionResult({
           },
         ]}
       />
+      {status === 'pending' && <Footnote message={t('result.pendingHint')} />}
     </>
   )
 }
@@ -155,9 +156,6 @@ function ResultActions({
     transaction?.status === 'pending' && transaction.source === 'bankCard'
   return (
     <>
-      {transaction?.status === 'pending' && !isAwaitingCheckout && (
-        <Footnote message={t('result.pendingHint')} />
-      )}
       {transaction?.status === 'success' && (
         <Button
           variant="secondary"
