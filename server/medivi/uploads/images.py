@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from medivi.uploads.errors import ImageTooLargeError, InvalidImageError
 
@@ -25,14 +25,18 @@ def reencode_image(source: IO[bytes]) -> bytes:
         with Image.open(source, formats=ACCEPTED_FORMATS) as image:
             check_pixel_count(image)
             image.thumbnail((MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS), reducing_gap=1)
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+            pixels = image.convert("RGBA")
+            orientation = image.getexif().get(ExifTags.Base.Orientation)
     # Pillow's decoders report a damaged file with any of these three.
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError from error
 
     # A new canvas carries no EXIF, XMP, comment or profile, and makes transparency white.
-    canvas = Image.new("RGB", upright_image.size, "white")
-    canvas.paste(upright_image, mask=upright_image)
+    canvas = Image.new("RGB", pixels.size, "white")
+    canvas.paste(pixels, mask=pixels)
+    # Transposing the source would rewrite all its EXIF tags, which fails on a mistyped one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(canvas, in_place=True)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

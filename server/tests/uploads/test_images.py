@@ -33,6 +33,17 @@ def test_exif_orientation_is_applied_to_the_pixels():
     assert (image.getpixel((20, 10)), image.getpixel((20, 70))) == (0, 255)
 
 
+def test_photo_with_a_mistyped_exif_tag_is_accepted_upright():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    content = encode_image(Image.new("RGB", (80, 40)), exif=exif).getvalue()
+    # Renumbers the ASCII tag Make (010F) as XResolution (011A), which must be a rational.
+    mistyped_content = content.replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02", 1)
+
+    assert decode_image(reencode_image(BytesIO(mistyped_content))).size == (40, 80)
+
+
 def test_metadata_and_trailing_bytes_are_dropped():
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "private"
