@@ -3,6 +3,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
+import structlog
 from sqlalchemy import BigInteger, Select, exists, func, select
 
 from medivi.adapters.bank import BankAccount
@@ -17,6 +18,8 @@ from medivi.ledger.movements import Movement, Source
 from medivi.pharmacies.access import lock_pharmacy
 from medivi.pharmacies.models import Pharmacy, PharmacyStatus
 from medivi.pharmacy_payouts.models import PharmacyPayout
+
+logger = structlog.get_logger()
 
 
 def _select_due_amounts(business_date: date) -> Select[UUID, int]:
@@ -75,5 +78,10 @@ def pay_out_pharmacies(context: Context) -> None:
     closed_until = get_now() - context.settings.pharmacies.payout_delay
     business_date = get_vietnam_date(closed_until) - timedelta(days=1)
     for pharmacy_id in context.session.scalars(_select_due_amounts(business_date)).all():
-        _pay_out_pharmacy(context, pharmacy_id, business_date)
-        context.commit()
+        try:
+            _pay_out_pharmacy(context, pharmacy_id, business_date)
+            context.commit()
+        except Exception:
+            # Every run meets this pharmacy again, so raising would leave all later ones unpaid.
+            logger.exception("pharmacy_payout_failed", pharmacy_id=str(pharmacy_id))
+            context.rollback()

@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from medivi.ledger.accounts import Limits, set_account_limits
 from medivi.ledger.reconciliation import find_discrepancies
 from medivi.pharmacy_payouts.job import pay_out_pharmacies
 from medivi_dev.fake_bank import Scenario
@@ -44,6 +45,19 @@ def test_closed_day_is_paid_to_the_approved_account(
     assert list_bank_orders(fake_bank) == [(pharmacy.bank_account_no, 100_000)]
     assert owner.list_payouts() == [(first_day, 100_000, "success")]
     assert owner.get("summary").json["balance"] == 0
+
+
+def test_error_in_one_payout_does_not_stop_the_others(
+    server, customer, pharmacy, fake_bank, first_day, close_day
+):
+    other_pharmacy = server.create_pharmacy()
+    customer.pay(other_pharmacy, 20_000)
+    with server.open_context() as context:
+        set_account_limits(context, pharmacy.account_id, Limits(per_tx_limit=1))
+
+    close_day(1)
+
+    assert list_bank_orders(fake_bank) == [(other_pharmacy.bank_account_no, 20_000)]
 
 
 def test_day_is_not_paid_before_it_closes(server, owner, first_day, set_time):
