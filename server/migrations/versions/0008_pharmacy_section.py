@@ -14,6 +14,9 @@ ALTER TABLE pharmacies
     ADD biz_reg_image_id uuid REFERENCES uploads,
     ADD licence_image_id uuid REFERENCES uploads,
     ADD suspension_reason text;
+-- Deleting an upload checks every column that refers to one.
+CREATE INDEX ON pharmacies (biz_reg_image_id);
+CREATE INDEX ON pharmacies (licence_image_id);
 
 CREATE TABLE pharmacy_revisions (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -37,8 +40,15 @@ CREATE TABLE pharmacy_revisions (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON pharmacy_revisions (pharmacy_id, id);
+CREATE INDEX ON pharmacy_revisions (biz_reg_image_id);
+CREATE INDEX ON pharmacy_revisions (licence_image_id);
 CREATE UNIQUE INDEX pharmacy_has_one_pending_revision ON pharmacy_revisions (pharmacy_id)
     WHERE status = 'pending';
+CREATE TRIGGER revisions_are_immutable
+    BEFORE UPDATE OF pharmacy_id, submitter_id, name, contact_phone, opening_hours, address,
+        province_code, lat, lng, bank_bin, bank_account_no, bank_account_holder,
+        biz_reg_image_id, licence_image_id
+    ON pharmacy_revisions FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 
 CREATE TABLE pharmacy_payouts (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -63,6 +73,7 @@ CREATE TABLE complaints (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON complaints (pharmacy_id, sequence_number);
+CREATE INDEX ON complaints (photo_id);
 CREATE INDEX ON complaints (pharmacy_id) WHERE status <> 'resolved';
 """
 

@@ -1,3 +1,7 @@
+import pytest
+from sqlalchemy import update
+from sqlalchemy.exc import IntegrityError
+
 from medivi.pharmacies.models import PharmacyRevision
 from tests.pharmacies.staff_client import (
     NEW_ACCOUNT,
@@ -156,3 +160,11 @@ def test_mobile_contact_phone_is_stored_in_one_form(owner, pharmacy):
     profile = owner.post("revisions", {"details": details}).json
 
     assert profile["details"]["contactPhone"] == "+84912345678"
+
+
+def test_submitted_revision_cannot_be_edited(server, owner):
+    owner.rename_pharmacy("Nhà thuốc Mới")
+    statement = update(PharmacyRevision).values(bank_account_no="1")
+
+    with pytest.raises(IntegrityError):
+        server.run_job(lambda context: context.session.execute(statement))
