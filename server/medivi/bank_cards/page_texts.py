@@ -11,7 +11,7 @@ LABELS = {
     "note": LocalizedText(en="Note", vi="Nội dung"),
     "privacy": LocalizedText(
         en="Your card details go straight to the national card gateway. Medivi never sees them.",
-        vi="Thông tin thẻ được gửi thẳng đến cổng thanh toán quốc gia. Medivi không nhìn thấy.",
+        vi="Thông tin thẻ được gửi thẳng đến cổng thanh toán quốc gia. Medivi không xem được.",
     ),
     "retry": LocalizedText(en="Try again", vi="Thử lại"),
     "return_to_app": LocalizedText(en="Return to Medivi", vi="Quay lại Medivi"),
@@ -34,7 +34,7 @@ PENDING = StatusPage(
     LocalizedText(en="Waiting for your bank", vi="Đang chờ ngân hàng"),
     LocalizedText(
         en="Please don't pay again. The app shows the result as soon as we have it.",
-        vi="Bạn đừng thanh toán lại. Ứng dụng sẽ báo ngay khi có kết quả.",
+        vi="Vui lòng không thanh toán lại. Ứng dụng sẽ báo ngay khi có kết quả.",
     ),
 )
 FAILED = StatusPage(

@@ -18,6 +18,8 @@ from medivi_dev.fake_gateway.gateway import (
 
 ACCESS_TOKEN = "dev-gateway-access-token"
 MERCHANT_PATH = f"/rest/version/32/merchant/{MERCHANT_ID}"
+# An order of this amount gets a 503, as if the gateway were down.
+UNAVAILABLE_AMOUNT = "503503"
 EXPECTED_GRANT = {
     "grant_type": "password",
     "client_id": CLIENT_ID,
@@ -54,6 +56,8 @@ def create_merchant_api_blueprint(gateway: FakeGateway) -> Blueprint:
     def create_order() -> ResponseReturnValue:
         body = request.get_json()
         order = Order(body["order"]["id"], body["order"]["amount"])
+        if order.amount == UNAVAILABLE_AMOUNT:
+            return build_error("SERVER_BUSY", 503)
         if "sourceOfFunds" in body:
             order.card = gateway.find_card_by_token(body["sourceOfFunds"]["token"])
             order.is_card_saved = True
