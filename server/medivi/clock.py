@@ -1,6 +1,6 @@
 """The current time, and calendar days in Vietnam time."""
 
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime
 from zoneinfo import ZoneInfo
 
 VIETNAM_TIME_ZONE = ZoneInfo("Asia/Ho_Chi_Minh")
@@ -16,8 +16,3 @@ def get_vietnam_date(instant: datetime) -> date:
 
 def get_today() -> date:
     return get_vietnam_date(get_now())
-
-
-def get_day_start(day: date) -> datetime:
-    """Return 00:00 Vietnam time on `day`."""
-    return datetime.combine(day, time.min, VIETNAM_TIME_ZONE)

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from medivi.bank_cards.models import BankCardOrder
-from medivi.clock import get_day_start, get_now, get_today
+from medivi.clock import get_now
 from medivi.ledger.enums import TransactionType
 from medivi.ledger.models import Transaction
 from medivi.notifications.models import Notification
@@ -19,6 +19,7 @@ from tests.bank_cards.card_payment import (
     start_payment,
     start_top_up,
 )
+from tests.support.clock import move_to_tomorrow
 
 
 def list_notification_titles(server, customer):
@@ -164,7 +165,7 @@ def test_locked_wallet_accepts_a_top_up_but_starts_no_payment(server, customer, 
 
 def test_payment_is_in_the_next_nightly_payout(clock, server, payment):
     payment.complete_checkout()
-    clock.move_to((get_day_start(get_today()) + timedelta(days=1, minutes=15)).timestamp())
+    move_to_tomorrow(clock, "00:15")
 
     server.run_job(pay_out_pharmacies)
 

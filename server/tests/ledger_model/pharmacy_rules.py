@@ -1,20 +1,17 @@
-from datetime import timedelta
-
 from hypothesis import strategies as st
 from hypothesis.stateful import rule
 
-from medivi.clock import get_day_start, get_today
 from medivi.pharmacy_payouts.job import pay_out_pharmacies
 from medivi_dev.fake_bank import Scenario
 from tests.ledger_model.base import LedgerModel
+from tests.support.clock import move_to_tomorrow
 
 
 class PharmacyRules(LedgerModel):
     @rule(scenario=st.sampled_from([Scenario.SUCCESS, Scenario.REFUSAL]))
     def close_day(self, scenario):
         """Run the next night's payout twice. The bank accepts a second order, if one is sent."""
-        tomorrow = get_day_start(get_today() + timedelta(days=1))
-        self.clock.move_to((tomorrow + timedelta(minutes=15)).timestamp())
+        move_to_tomorrow(self.clock, "00:15")
 
         for bank_scenario in (scenario, None):
             self.server.fakes.bank.scenario = bank_scenario

@@ -1,16 +1,14 @@
 """Every status change notifies each person involved exactly once, in their language."""
 
-from datetime import datetime, time, timedelta
-
 import pytest
 from sqlalchemy import delete
 
-from medivi.clock import VIETNAM_TIME_ZONE, get_today
 from medivi.localization import Language
 from medivi.notifications.models import Notification, NotificationCategory
 from medivi_dev.fake_bank import Scenario
 from tests.bank_cards.card_payment import start_payment, start_top_up
 from tests.notifications import scenarios
+from tests.support.clock import move_to_tomorrow
 from tests.transfers.factories import NATIONAL_ID
 
 VIETNAMESE_PHRASES = {
@@ -81,8 +79,7 @@ REVERSIBLE_CASE_IDS = [run.__name__ for run, _, _ in REVERSIBLE_CASES]
 @pytest.fixture(params=list(Language))
 def parties(request, server, clock):
     # At noon, no scenario crosses midnight and starts a payout by accident.
-    noon = datetime.combine(get_today() + timedelta(days=1), time(12), VIETNAM_TIME_ZONE)
-    clock.move_to(noon.timestamp())
+    move_to_tomorrow(clock, "12:00")
     parties = scenarios.Parties(server, clock, request.param)
     delete_notifications(server)
     return parties
@@ -122,14 +119,14 @@ def assert_notified(parties, titles_by_role):
 
 
 @pytest.mark.parametrize(("run", "_type", "titles"), REVERSIBLE_CASES, ids=REVERSIBLE_CASE_IDS)
-def test_success(parties, run, _type, titles):
+def test_success_notifies_each_party(parties, run, _type, titles):
     run(parties)
 
     assert_notified(parties, titles)
 
 
 @pytest.mark.parametrize(("run", "type_name", "titles"), REVERSIBLE_CASES, ids=REVERSIBLE_CASE_IDS)
-def test_reversal(server, parties, run, type_name, titles):
+def test_reversal_notifies_each_party_once(server, parties, run, type_name, titles):
     reference = run(parties)
     delete_notifications(server)
 
@@ -157,7 +154,9 @@ def test_reversal(server, parties, run, type_name, titles):
         (scenarios.pay_out_pharmacy, "Payout", STAFF),
     ],
 )
-def test_bank_outcome(server, parties, run, type_name, roles, bank_scenario, outcome):
+def test_bank_outcome_is_notified_after_the_pending_status(
+    server, parties, run, type_name, roles, bank_scenario, outcome
+):
     scenarios.pay_by_wallet(parties)
     delete_notifications(server)
 
@@ -168,7 +167,7 @@ def test_bank_outcome(server, parties, run, type_name, roles, bank_scenario, out
     assert_notified(parties, dict.fromkeys(roles, titles))
 
 
-def test_unclaimed_national_id_transfer(parties):
+def test_refund_of_an_unclaimed_transfer_notifies_the_sender(parties):
     parties.send_transfer(NATIONAL_ID)
 
     parties.run_jobs_after(days=7)
@@ -184,13 +183,13 @@ def test_abandoned_bank_card_payment_does_not_involve_the_staff(parties):
     assert_notified(parties, {"payer": ["Payment pending", "Payment failed"]})
 
 
-def test_cancelled_bank_card_top_up(parties):
+def test_cancelled_bank_card_top_up_is_notified_as_failed(parties):
     start_top_up(parties.payer).request_cancellation()
 
     assert_notified(parties, {"payer": ["Top-up pending", "Top-up failed"]})
 
 
-def test_bank_card_charge_after_the_failure(parties):
+def test_bank_card_charge_after_the_failure_notifies_only_the_payer(parties):
     payment = start_payment(parties.payer, parties.pharmacy)
     payment.open_page()
     payment.request_cancellation()

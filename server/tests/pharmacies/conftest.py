@@ -1,10 +1,11 @@
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 
 import pytest
 
-from medivi.clock import VIETNAM_TIME_ZONE, get_today
+from medivi.clock import get_today
 from medivi.pharmacies.models import StaffRole
 from tests.pharmacies.staff_client import StaffClient
+from tests.support.clock import set_vietnam_time
 
 
 @pytest.fixture
@@ -28,8 +29,7 @@ def set_time(clock):
 
     def move_clock(day_number, vietnam_time):
         day = today + timedelta(days=day_number)
-        instant = datetime.combine(day, time.fromisoformat(vietnam_time), VIETNAM_TIME_ZONE)
-        clock.move_to(instant.timestamp())
+        set_vietnam_time(clock, day, vietnam_time)
         return day.isoformat()
 
     return move_clock
