@@ -112,10 +112,13 @@ def _report_amount_mismatch(
     if order.has_amount_mismatch:
         return
     order.has_amount_mismatch = True
+    # The operator's view lists only scheduled orders, and the final query may already have run.
+    order.next_query_at = get_now() + context.settings.bank_cards.query_interval
     queue_operator_mail(
         context,
         f"Amount mismatch in bank card payment {transaction.reference}",
         f"The gateway reports order {order.transaction_id.hex} as paid with "
         f"amount={result.amount}, but the order has amount={transaction.amount}. "
-        "Nothing was credited. Ask the gateway to correct or refund the charge.",
+        "Nothing was credited. Ask the gateway to correct or refund the charge. After a refund:\n\n"
+        f"SELECT operator.close_bank_card_order('{transaction.reference}');",
     )

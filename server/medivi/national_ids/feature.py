@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from medivi.feature import Feature, Job
-from medivi.national_ids.commands import reject_national_id, verify_national_id
+from medivi.national_ids.commands import reject_national_id, revoke_national_id, verify_national_id
 from medivi.national_ids.holds import refund_unclaimed_transfers, release_held_transfers
 from medivi.national_ids.routes import router
 
@@ -14,5 +14,6 @@ FEATURE = Feature(
     operator_commands={
         "verify_national_id": verify_national_id,
         "reject_national_id": reject_national_id,
+        "revoke_national_id": revoke_national_id,
     },
 )

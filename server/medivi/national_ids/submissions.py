@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from medivi.auth.models import User
+from medivi.auth.service import lock_user
 from medivi.context import Context
 from medivi.mail.outbox import queue_operator_mail
 from medivi.national_ids.errors import NationalIdAlreadyVerifiedError
@@ -14,13 +14,6 @@ from medivi.national_ids.schemas import NationalIdStatus, NationalIdSubmissionRe
 from medivi.rate_limits.service import enforce_rate_limit
 from medivi.uploads.links import create_operator_link
 from medivi.uploads.service import attach_upload
-
-
-def lock_user(context: Context, user_id: UUID) -> User:
-    """Serialise a user's submissions with the operator's decisions on them."""
-    return context.session.get_one(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
 
 
 def _find_newest_submission(context: Context, user_id: UUID) -> NationalIdSubmission | None:

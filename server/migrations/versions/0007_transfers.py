@@ -50,9 +50,17 @@ def upgrade() -> None:
         ORDER BY submission.id
         """,
     )
-    create_operator_function("verify_national_id", {"submission_id": "bigint"})
-    create_operator_function(
-        "reject_national_id",
-        {"submission_id": "bigint", "reason": "text"},
-        ["length(reason) <= 300"],
+    create_operator_view(
+        "verified_national_ids",
+        """
+        SELECT submission.id AS submission_id, users.national_id, submission.full_name, phone,
+               photo_id, submission.created_at
+        FROM national_id_submissions AS submission JOIN users ON users.id = submission.user_id
+        WHERE status = 'verified'
+        """,
     )
+    create_operator_function("verify_national_id", {"submission_id": "bigint"})
+    for name in ("reject_national_id", "revoke_national_id"):
+        create_operator_function(
+            name, {"submission_id": "bigint", "reason": "text"}, ["length(reason) <= 300"]
+        )

@@ -1,8 +1,8 @@
-"""Create gateway orders and the card book."""
+"""Create gateway orders and the card book, with the operator's view and function."""
 
 from alembic import op
 
-from medivi.operator.ddl import create_operator_view
+from medivi.operator.ddl import create_operator_function, create_operator_view
 
 revision = "0009"
 down_revision = "0008"
@@ -58,3 +58,4 @@ def upgrade() -> None:
         )
         """,
     )
+    create_operator_function("close_bank_card_order", {"reference": "text"})

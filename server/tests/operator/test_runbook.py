@@ -37,7 +37,7 @@ def example_values(server, pharmacy, fake_bank, clock):
     clock.move_to((get_now() - timedelta(days=4)).timestamp())
     customer = server.create_customer(balance=1_000_000, phone="+84912345678")
     payment = customer.pay(pharmacy, 50_000).json
-    start_top_up(customer)
+    card_top_up = start_top_up(customer)
     customer.post("/feedback", {"text": "Ứng dụng dễ dùng"})
     server.add_staff(pharmacy, customer)
     staff = StaffClient(customer, pharmacy)
@@ -64,6 +64,7 @@ def example_values(server, pharmacy, fake_bank, clock):
         "6820417735": customer.user.wallet_account_no,
         "7K4M-92QD": payment["reference"],
         "C8TR-41HX": staff.get("payouts").json["items"][0]["reference"],
+        "5WQ2-8NBE": card_top_up.reference,
         "8401000000000317": create_health_card(server).record.card_no,
     }
 
