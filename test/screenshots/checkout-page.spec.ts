@@ -11,6 +11,9 @@ import {
 
 import { test } from './fixtures'
 
+// The fake gateway answers 503 to an order of this amount.
+const UNAVAILABLE_AMOUNT = 503_503
+
 async function createPayer(language: Language) {
   const customer = await createCustomer()
   await customer.patch('/me', { language })
@@ -42,6 +45,16 @@ test('invalid link', async ({ page, language, capture }) => {
   const { checkout } = await startTopUp(await createPayer(language))
   await page.goto(`${checkout?.url}0`)
   await capture('invalid-link')
+})
+
+test('unavailable gateway', async ({ page, language, capture }) => {
+  const { checkout } = await startTopUp(
+    await createPayer(language),
+    UNAVAILABLE_AMOUNT,
+  )
+  await page.goto(String(checkout?.url))
+  await page.locator('main.status').waitFor()
+  await capture('gateway-unavailable', { isMain: true })
 })
 
 test('cancelled payment', async ({ page, language, capture }) => {

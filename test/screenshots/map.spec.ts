@@ -67,7 +67,12 @@ test('loading and error', async ({ app, page, t, capture }) => {
   await expect(app.getText(t('map:results.title', { radius: 3 }))).toBeVisible()
   await capture('loading')
 
-  await page.route(SEARCH_URL, route => route.fulfill({ status: 500 }))
+  await page.route(SEARCH_URL, route =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal_error', message: t('system:errors.unexpected') },
+    }),
+  )
   await app.tap('5 km')
   await expect(app.getButton(t('common:retry'))).toBeVisible()
   await capture('error')

@@ -176,6 +176,19 @@ test('statement', async ({ app, page, t, capture }) => {
   await capture('statement-offline')
 })
 
+test('statement without a match', async ({ app, page, t, capture }) => {
+  await app.signIn(await createCustomer(), '/statement')
+  await expect(app.getText(t('transactions:emptyTitle'))).toBeVisible()
+  await capture('statement-empty')
+
+  await app.tap(t('dateRange.label', { range: t('dateRange.allTime') }))
+  await page.getByRole('radio', { name: t('dateRange.lastMonth') }).click()
+  await expect(
+    app.getText(t('transactions:statement.noMatchTitle')),
+  ).toBeVisible()
+  await capture('statement-no-match')
+})
+
 test('transaction detail', async ({ app, page, capture }) => {
   const customer = await createCustomer()
   for (const [name, overrides] of Object.entries(DETAIL_STATES)) {
