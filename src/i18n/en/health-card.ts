@@ -23,11 +23,12 @@ export const healthCard = {
     pay: 'Pay for medicine with one tap',
     move: 'Move money between card and wallet',
     history: 'See every card transaction',
+    noCard: 'No card yet? Contact us',
   },
   notice: {
     lockedTitle: 'This card is locked',
     locked: 'Your money is safe. Contact Medivi to unlock the card.',
-    contact: 'Contact Medivi',
+    contact: 'Contact us',
     nfcOffTitle: 'NFC is off',
     nfcOff: 'Turn on NFC in Settings to tap your card.',
     noNfcTitle: 'This phone has no NFC',
@@ -122,7 +123,7 @@ export const healthCard = {
     newHint: '6 digits that others cannot guess',
     repeat: 'Enter the new password again',
     repeatHint: 'Then tap your card to save it',
-    unchanged: 'It must differ from the current password',
+    unchanged: 'It must differ from the current password.',
     unknownOutcome:
       "We couldn't tell if the password changed. Try again, and if the old one is refused, use the new one.",
     mismatch: "The passwords don't match. Choose the new password again.",

@@ -28,11 +28,12 @@ export const healthCard: typeof english = {
     pay: 'Trả tiền thuốc chỉ với một chạm',
     move: 'Chuyển tiền giữa thẻ và ví',
     history: 'Theo dõi mọi giao dịch của thẻ',
+    noCard: 'Chưa có thẻ? Liên hệ Medivi',
   },
   notice: {
     lockedTitle: 'Thẻ đang bị khóa',
     locked: 'Tiền của bạn vẫn an toàn. Vui lòng liên hệ Medivi để mở khóa thẻ.',
-    contact: 'Liên hệ Medivi',
+    contact: 'Liên hệ',
     nfcOffTitle: 'NFC đang tắt',
     nfcOff: 'Bật NFC trong Cài đặt để chạm thẻ.',
     noNfcTitle: 'Điện thoại không có NFC',
@@ -123,7 +124,7 @@ export const healthCard: typeof english = {
     newHint: '6 chữ số mà người khác khó đoán',
     repeat: 'Nhập lại mật khẩu mới',
     repeatHint: 'Sau đó chạm thẻ để lưu',
-    unchanged: 'Mật khẩu mới phải khác mật khẩu hiện tại',
+    unchanged: 'Mật khẩu mới phải khác mật khẩu hiện tại.',
     unknownOutcome:
       'Chưa rõ mật khẩu đã đổi hay chưa. Hãy thử lại; nếu mật khẩu cũ bị từ chối, hãy dùng mật khẩu mới.',
     mismatch: 'Mật khẩu không khớp. Vui lòng tạo lại mật khẩu mới.',

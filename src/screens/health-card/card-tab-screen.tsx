@@ -8,7 +8,7 @@ import { View } from 'react-native'
 
 import type { HealthCard } from '@src/api/health-cards'
 import { Badge } from '@src/components/badge'
-import { Button } from '@src/components/button'
+import { Button, LinkButton } from '@src/components/button'
 import { TabTitle } from '@src/components/header'
 import { BlankCardFace } from '@src/components/health-card/card-face'
 import { NfcNotice } from '@src/components/health-card/card-notices'
@@ -24,6 +24,7 @@ import type { QueryState } from '@src/components/query-state'
 import { Screen } from '@src/components/screen'
 import { Section } from '@src/components/section'
 import { ListSkeleton, Skeleton, SkeletonGroup } from '@src/components/skeleton'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 
 const BENEFITS = [
   { key: 'pay', icon: Pill },
@@ -93,9 +94,10 @@ function LinkStatusBadge({ card }: { card: HealthCard | null | undefined }) {
 
 function Introduction({ nfc, onAction }: CardActionsProps) {
   const { t } = useTranslation('healthCard')
+  const isShortScreen = useIsShortScreen()
   return (
     <>
-      <BlankCardFace />
+      {!isShortScreen && <BlankCardFace />}
       <NfcNotice {...nfc} onTransfer={() => onAction('transfer')} />
       <Section title={t('unlinked.title')}>
         {BENEFITS.map(({ key, icon }) => (
@@ -106,6 +108,12 @@ function Introduction({ nfc, onAction }: CardActionsProps) {
           />
         ))}
       </Section>
+      <View className="items-center">
+        <LinkButton
+          label={t('unlinked.noCard')}
+          onPress={() => onAction('contact')}
+        />
+      </View>
     </>
   )
 }

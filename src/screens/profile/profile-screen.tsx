@@ -66,11 +66,13 @@ export function ProfileScreen({
                 title={fullName ?? t('name.missing')}
                 subtitle={t('name.label')}
                 trailing={
-                  <LinkButton
-                    label={t('name.edit')}
-                    accessibilityLabel={t('name.editLabel')}
-                    onPress={() => setIsEditingName(true)}
-                  />
+                  status !== 'verified' && (
+                    <LinkButton
+                      label={t('name.edit')}
+                      accessibilityLabel={t('name.editLabel')}
+                      onPress={() => setIsEditingName(true)}
+                    />
+                  )
                 }
               />
               <ListRow
