@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import {
   type City,
-  isMerged,
+  type Province,
   searchCities,
   searchProvinces,
 } from '@src/lib/provinces'
@@ -18,9 +18,15 @@ import {
 export function CitySheet(props: RegionChoiceProps) {
   const { t } = useTranslation('map')
 
+  function formatProvince({ name, fullName }: Province) {
+    return fullName.startsWith('Tỉnh')
+      ? t('province.provinceName', { name })
+      : t('province.municipalityName', { name })
+  }
+
   function describeCity({ name, formerProvinceName, province }: City) {
-    if (!isMerged(province)) return province.fullName
-    return matchesSearch(formerProvinceName, name)
+    return formerProvinceName === province.name ||
+      matchesSearch(formerProvinceName, name)
       ? undefined
       : t('province.formerName', { name: formerProvinceName })
   }
@@ -28,7 +34,7 @@ export function CitySheet(props: RegionChoiceProps) {
   function getSections(query: string): RegionSection[] {
     const cities = searchCities(query)
     return searchProvinces(query).map(province => ({
-      title: isMerged(province) ? province.fullName : undefined,
+      title: formatProvince(province),
       data: cities
         .filter(city => city.province === province)
         .map(city => ({

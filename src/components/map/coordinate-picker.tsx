@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { useAdapters } from '@src/adapters/context'
 import { useFormatters } from '@src/hooks/use-formatters'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 import { type Coordinates, roundCoordinates } from '@src/lib/map/coordinates'
 import { formatDistance } from '@src/lib/map/distance'
 import { findNearestPlace } from '@src/lib/map/places'
@@ -38,6 +39,8 @@ export function CoordinatePicker({
   const { MapView, openSettings } = useAdapters()
   const draft = useCoordinateDraft(initialValue, defaultCenter)
   const [isSubmitted, setIsSubmitted] = useState(false)
+  // On a short screen the hint would shrink the map until the notice covers the pin.
+  const emptyHint = useIsShortScreen() ? undefined : t('picker.coordinatesHint')
 
   function describePosition(coordinates: Coordinates): string {
     const { name, distanceKm } = findNearestPlace(coordinates)
@@ -96,9 +99,7 @@ export function CoordinatePicker({
           placeholder={t('picker.example')}
           value={draft.text}
           hint={
-            draft.coordinates
-              ? describePosition(draft.coordinates)
-              : t('picker.coordinatesHint')
+            draft.coordinates ? describePosition(draft.coordinates) : emptyHint
           }
           errorMessage={
             isSubmitted && error ? t(`picker.errors.${error}`) : undefined

@@ -9,6 +9,7 @@ import { Icon } from '@src/components/icon'
 import { Text } from '@src/components/text'
 import { useAnnouncement } from '@src/hooks/use-announcement'
 import { useFormatters } from '@src/hooks/use-formatters'
+import { colors } from '@src/theme/colors'
 
 interface PaymentBannerProps {
   /** The payments that have just arrived, newest first. */
@@ -40,7 +41,13 @@ function Banner({ payments, onPress }: PaymentBannerProps) {
     <Animated.View
       key={payment.id}
       entering={FadeInUp.duration(200)}
-      style={{ position: 'absolute', top: 0, left: 16, right: 16 }}
+      style={{
+        position: 'absolute',
+        top: 0,
+        left: 16,
+        right: 16,
+        backgroundColor: colors.white,
+      }}
     >
       <Pressable
         role="button"
@@ -49,12 +56,7 @@ function Banner({ payments, onPress }: PaymentBannerProps) {
       >
         <Icon icon={CircleCheck} size={36} tone="inverse" />
         <View className="flex-1">
-          <Text
-            variant="title"
-            tone="inverse"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text variant="title" tone="inverse">
             {title}
           </Text>
           <Text variant="small" tone="inverse">

@@ -10,11 +10,12 @@ export function ReceivingAccountRow({
 }: {
   account: PharmacyProfile['receivingAccount']
 }) {
+  const accountNo = groupDigits(account.accountNo).replaceAll(' ', '\u00A0')
   return (
     <ListRow
       leading={<IconCircle icon={Landmark} />}
       title={account.holderName}
-      subtitle={`${account.bankName} · ${groupDigits(account.accountNo)}`}
+      subtitle={`${account.bankName} · ${accountNo}`}
     />
   )
 }

@@ -32,6 +32,8 @@ export const map = {
     label: 'Province or city',
     title: 'Choose a province or city',
     search: 'Search by old or new name',
+    provinceName: '{{name}} province',
+    municipalityName: '{{name}} city',
     formerName: 'Former {{name}} province',
     mergedFrom: 'Includes {{names}}',
     noMatch: 'No province or city found',

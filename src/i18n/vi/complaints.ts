@@ -5,7 +5,7 @@ export const complaints: typeof english = {
   newComplaint: 'Tạo khiếu nại',
   empty: {
     title: 'Chưa có khiếu nại',
-    hint: 'Nếu giao dịch hoặc khoản quyết toán chưa đúng, hãy báo cho chúng tôi và theo dõi phản hồi tại đây.',
+    hint: 'Nếu giao dịch hoặc khoản quyết toán chưa đúng, hãy báo cho Medivi và theo dõi phản hồi tại đây.',
   },
   status: {
     open: 'Đã gửi',
@@ -13,7 +13,7 @@ export const complaints: typeof english = {
     resolved: 'Đã giải quyết',
   },
   timeline: {
-    open: 'Đã gửi tới Medivi',
+    open: 'Đã gửi đến Medivi',
     inProgress: 'Medivi đang xử lý',
     resolved: 'Đã giải quyết',
   },

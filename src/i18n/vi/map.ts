@@ -34,6 +34,8 @@ export const map: typeof english = {
     label: 'Tỉnh, thành phố',
     title: 'Chọn tỉnh, thành phố',
     search: 'Tìm theo tên cũ hoặc tên mới',
+    provinceName: 'Tỉnh {{name}}',
+    municipalityName: 'Thành phố {{name}}',
     formerName: 'Tỉnh {{name}} cũ',
     mergedFrom: 'Gồm {{names}}',
     noMatch: 'Không tìm thấy tỉnh, thành phố',

@@ -22,12 +22,12 @@ export const pharmacy: typeof english = {
     registrationPendingTitle: 'Hồ sơ đăng ký đang được xét duyệt',
     registrationPending:
       'Bạn có thể nhận thanh toán sau khi hồ sơ được duyệt. Medivi sẽ gửi thông báo cho bạn.',
-    registrationRejectedTitle: 'Hồ sơ đăng ký chưa được duyệt',
+    registrationRejectedTitle: 'Hồ sơ đăng ký bị từ chối',
     registrationRejected: 'Lý do: {{reason}}\nHãy sửa hồ sơ để gửi lại.',
     changePendingTitle: 'Thay đổi đang chờ duyệt',
     changePending:
       'Bạn vẫn nhận thanh toán bình thường. Trong lúc chờ, tiền được chuyển về {{account}}.',
-    changeRejectedTitle: 'Thay đổi gần nhất chưa được duyệt',
+    changeRejectedTitle: 'Thay đổi gần nhất bị từ chối',
     changeRejected: 'Lý do: {{reason}}\nHồ sơ đã duyệt vẫn được giữ nguyên.',
     suspendedTitle: 'Nhà thuốc đang bị tạm ngưng',
     suspended:
@@ -50,7 +50,7 @@ export const pharmacy: typeof english = {
     },
     reversedHint:
       'Medivi đã hoàn tiền cho khách. Giao dịch này không được tính vào tổng.',
-    emptyTitle: 'Chưa có giao dịch trong kỳ này',
+    emptyTitle: 'Chưa có giao dịch trong thời gian này',
     emptyHint: 'Giao dịch hiện ở đây ngay khi khách trả tiền.',
     export: 'Xuất file',
     exporting: 'Đang xuất…',
@@ -86,7 +86,7 @@ export const pharmacy: typeof english = {
   },
   qrCode: {
     title: 'Mã QR nhà thuốc',
-    scanToPay: 'Quét bằng Medivi để thanh toán',
+    scanToPay: 'Quét mã bằng Medivi',
     code: 'Mã nhà thuốc',
     hint: 'In mã và đặt tại quầy. Chỉ xác nhận đã nhận tiền trên ứng dụng của bạn, không dựa vào ảnh chụp màn hình của khách.',
     share: 'Chia sẻ hoặc in',
@@ -96,7 +96,7 @@ export const pharmacy: typeof english = {
     create: 'Hiện mã',
     creating: 'Đang tạo mã…',
     codeLabel: 'Mã thanh toán {{amount}}',
-    waiting: 'Đang chờ khách thanh toán',
+    waiting: 'Chờ khách quét mã',
     hint: 'Mời khách quét bằng Medivi. Mã chỉ dùng được một lần.',
     expiresIn: 'Hết hạn sau {{time}}',
     expiredTitle: 'Mã đã hết hạn',

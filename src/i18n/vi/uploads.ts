@@ -15,7 +15,7 @@ export const uploads: typeof english = {
   viewLabel: 'Xem: {{label}}',
   unavailable: 'Không tải được ảnh',
   cameraDenied:
-    'Medivi chưa được dùng máy ảnh. Hãy cho phép trong Cài đặt, hoặc chọn ảnh từ thư viện.',
+    'Medivi chưa có quyền dùng máy ảnh. Hãy cho phép trong Cài đặt, hoặc chọn ảnh từ thư viện.',
   unreadable: 'Không mở được ảnh này. Vui lòng chọn ảnh khác.',
   waitForUpload: 'Vui lòng chờ ảnh tải lên xong.',
 }

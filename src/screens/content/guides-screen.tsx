@@ -43,7 +43,7 @@ function GuideList({ guides, onOpenGuide }: GuideListProps) {
           leading={<IconCircle icon={getGuideIcon(guide.slug)} />}
           title={guide.title}
           subtitle={getArticleSummary(guide.body)}
-          subtitleLineCount={2}
+          subtitleLineCount={3}
           onPress={() => onOpenGuide(guide.slug)}
         />
       ))}

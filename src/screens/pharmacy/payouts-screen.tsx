@@ -62,7 +62,10 @@ export function PayoutsScreen({
           <AmountRow
             leading={<IconCircle icon={Landmark} fill="neutral" />}
             title={t('payouts.forDate', {
-              date: formatCalendarDate(payout.businessDate, language),
+              date: formatCalendarDate(
+                payout.businessDate,
+                language,
+              ).replaceAll(' ', '\u00A0'),
             })}
             subtitle={`${payout.bankName} ${maskNumber(payout.accountNo)}`}
             amountText={formatMoney(payout.amount)}
