@@ -100,6 +100,12 @@ module.exports = defineConfig([
         },
         {
           selector:
+            "JSXAttribute MemberExpression[object.name='router'][property.name='push']",
+          message:
+            'Use router.navigate: with router.push a double tap opens the route twice.',
+        },
+        {
+          selector:
             "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(BottomSheet|FlashList|Image$|Svg$|SafeAreaView)/]) > JSXAttribute[name.name=/lassName$/]",
           message:
             'This component ignores className on a phone. Use style, or wrap it in a View.',

@@ -12,7 +12,7 @@ export default function PhoneRoute() {
   const { language, setLanguage } = useLanguageStore()
   const hasSessionExpired = useSessionStore(state => state.hasExpired)
   const [phone, setPhone] = useState('')
-  const request = useCodeRequest(() => router.push('/sign-in/code'))
+  const request = useCodeRequest(() => router.navigate('/sign-in/code'))
 
   return (
     <PhoneScreen

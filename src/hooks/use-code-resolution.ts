@@ -65,7 +65,7 @@ export function useCodeResolution() {
     const route =
       draft.branches.length > 1 ? '/pay/branch' : getRouteAfterPharmacy(draft)
     if (origin === 'link') router.replace(route)
-    else router.push(route)
+    else router.navigate(route)
   }
 
   async function resolveCode(input: CodeInput): Promise<void> {

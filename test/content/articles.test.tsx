@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import { buildGuide, buildNewsItem } from '@dev/fake-api/content'
 import { dropConnection, http } from '@dev/fake-api/http'
@@ -45,6 +46,17 @@ test.each([
     expect(await screen.findByText(bodyLine)).toBeOnTheScreen()
   },
 )
+
+test('a double tap on a row opens its article once', async () => {
+  const { getPathname } = await renderApp('/news')
+  const row = await screen.findByText(buildNewsItem().title)
+
+  fireEvent.press(row)
+  fireEvent.press(row)
+  await act(async () => router.back())
+
+  expect(getPathname()).toBe('/news')
+})
 
 test('without news the list says so', async () => {
   fakeApi.use(

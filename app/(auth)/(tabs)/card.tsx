@@ -53,14 +53,14 @@ export default function CardTabRoute() {
     if (!completedTap?.contents) return
     const { contents, response } = completedTap
     handOverTappedCard({ contents, linkState: response.linkState })
-    router.push('/health-card/details')
+    router.navigate('/health-card/details')
   })
 
   function handleAction(action: CardAction) {
     setLastAction(action)
     if (action === 'read') void reading.run()
     else if (action === 'unlink') setIsConfirmingUnlink(true)
-    else router.push(ACTION_ROUTES[action])
+    else router.navigate(ACTION_ROUTES[action])
   }
 
   function confirmUnlink(cardNo: string) {

@@ -13,7 +13,7 @@ export default function MapRoute() {
       query={query}
       totalCount={query.firstPage?.totalCount}
       onPharmacyPress={({ code, distanceKm }) =>
-        router.push({
+        router.navigate({
           pathname: '/pharmacy-details/[code]',
           params: {
             code,

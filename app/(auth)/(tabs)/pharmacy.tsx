@@ -60,7 +60,7 @@ export default function PharmacyTabRoute() {
     return (
       <NoPharmacyScreen
         pharmacies={pharmacies}
-        onRegister={() => router.push('/pharmacies/register')}
+        onRegister={() => router.navigate('/pharmacies/register')}
       />
     )
   }
@@ -92,7 +92,7 @@ function Branch({
   useLiveConnection(pharmacy.id, summary.data?.liveUrl)
 
   const open = useCallback(
-    (path: string) => router.push(`/pharmacy-staff/${pharmacy.id}/${path}`),
+    (path: string) => router.navigate(`/pharmacy-staff/${pharmacy.id}/${path}`),
     [router, pharmacy.id],
   )
   const openPayment = useCallback(
@@ -134,7 +134,7 @@ function Branch({
       panel={panel}
       arrivedPayments={arrivedPayments}
       onSelect={selectPharmacy}
-      onRegister={() => router.push('/pharmacies/register')}
+      onRegister={() => router.navigate('/pharmacies/register')}
       onChangePanel={setPanel}
       onOpenPayment={openPayment}
     >

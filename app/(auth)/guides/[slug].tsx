@@ -25,7 +25,7 @@ export default function GuideRoute() {
       }
       onBack={router.back}
     >
-      <HelpCard onPress={() => router.push('/feedback')} />
+      <HelpCard onPress={() => router.navigate('/feedback')} />
     </ArticleScreen>
   )
 }

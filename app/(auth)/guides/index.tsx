@@ -7,8 +7,8 @@ export default function GuidesRoute() {
   return (
     <GuidesScreen
       guides={useGuides()}
-      onOpenGuide={slug => router.push(`/guides/${slug}`)}
-      onOpenFeedback={() => router.push('/feedback')}
+      onOpenGuide={slug => router.navigate(`/guides/${slug}`)}
+      onOpenFeedback={() => router.navigate('/feedback')}
       onBack={router.back}
     />
   )

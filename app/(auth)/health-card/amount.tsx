@@ -45,7 +45,7 @@ export default function CardAmountRoute() {
       blockedReason={blockedReason ?? parties.source.unavailableReason}
       onSubmit={({ amount }) => {
         setDraft({ ...movement, amount })
-        router.push('/health-card/review')
+        router.navigate('/health-card/review')
       }}
       onBack={router.back}
     />

@@ -14,9 +14,9 @@ export default function CardDetailsRoute() {
   return (
     <CardDetailsScreen
       {...tappedCard}
-      onLink={canLink ? () => router.push('/health-card/link') : undefined}
-      onLoad={() => router.push('/health-card/amount?operation=load')}
-      onChangePassword={() => router.push('/health-card/change-password')}
+      onLink={canLink ? () => router.navigate('/health-card/link') : undefined}
+      onLoad={() => router.navigate('/health-card/amount?operation=load')}
+      onChangePassword={() => router.navigate('/health-card/change-password')}
       onBack={router.back}
     />
   )

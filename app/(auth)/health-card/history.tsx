@@ -12,7 +12,7 @@ export default function CardHistoryRoute() {
     <CardHistoryScreen
       kind={kind}
       query={query}
-      onOpenTransaction={id => router.push(`/transactions/${id}`)}
+      onOpenTransaction={id => router.navigate(`/transactions/${id}`)}
       onBack={router.back}
     />
   )

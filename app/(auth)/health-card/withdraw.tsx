@@ -17,7 +17,7 @@ export default function CardWithdrawalRoute() {
     const bankAccount = await form.verify()
     if (!bankAccount || !navigation.isFocused()) return
     setDraft({ operation: 'withdraw', bankAccount, amount: draft?.amount ?? 0 })
-    router.push('/health-card/amount')
+    router.navigate('/health-card/amount')
   })
 
   return (

@@ -7,7 +7,7 @@ export default function NewsRoute() {
   return (
     <NewsScreen
       news={useNews()}
-      onOpenItem={id => router.push(`/news/${id}`)}
+      onOpenItem={id => router.navigate(`/news/${id}`)}
       onBack={router.back}
     />
   )

@@ -39,7 +39,7 @@ export default function PayAmountRoute() {
       initialNote={draft.note}
       onSubmit={values => {
         setDraft({ ...draft, ...values })
-        router.push('/pay/review')
+        router.navigate('/pay/review')
       }}
       onBack={router.back}
     />

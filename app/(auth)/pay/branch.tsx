@@ -13,7 +13,7 @@ export default function BranchRoute() {
       branches={draft.branches}
       onSelect={pharmacy => {
         setDraft({ ...draft, pharmacy })
-        router.push(getRouteAfterPharmacy(draft))
+        router.navigate(getRouteAfterPharmacy(draft))
       }}
       onBack={router.back}
     />

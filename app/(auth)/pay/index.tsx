@@ -103,7 +103,7 @@ function Scanner() {
         }
         isResolving={isResolving}
         failure={failure}
-        onEnterCode={() => router.push('/pay/code')}
+        onEnterCode={() => router.navigate('/pay/code')}
         onClose={router.back}
       />
     </>

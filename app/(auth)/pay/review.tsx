@@ -47,7 +47,7 @@ export default function PayReviewRoute() {
 
   function openTopUp(shortfall: number) {
     submission.clearError()
-    router.push(`/bank-card/top-up?amount=${shortfall}&returnTo=payment`)
+    router.navigate(`/bank-card/top-up?amount=${shortfall}&returnTo=payment`)
   }
 
   const { pharmacy, amount, note, qrPayload } = draft

@@ -19,7 +19,7 @@ export default function PharmacyDetailsRoute() {
       cityName={getCity(cityCode ?? null)?.name}
       payBlockedReason={useMoneyBlockedReason()}
       onPay={() =>
-        router.push({ pathname: '/pay', params: { pharmacyCode: code } })
+        router.navigate({ pathname: '/pay', params: { pharmacyCode: code } })
       }
       onBack={router.back}
     />

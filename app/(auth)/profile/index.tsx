@@ -20,7 +20,7 @@ export default function ProfileRoute() {
       user={user}
       verification={useNationalIdStatus()}
       onSaveName={saveName}
-      onVerify={() => router.push('/profile/verify-id')}
+      onVerify={() => router.navigate('/profile/verify-id')}
       onBack={router.back}
     />
   )

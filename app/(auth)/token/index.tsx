@@ -35,7 +35,7 @@ export default function TokenRoute() {
       device={
         credential === undefined ? { ...device, data: undefined } : device
       }
-      onStart={mode => router.push(`/token/enrol?mode=${mode}`)}
+      onStart={mode => router.navigate(`/token/enrol?mode=${mode}`)}
       onBack={router.back}
     />
   )
@@ -71,8 +71,8 @@ function EnrolledToken({ secret }: { secret: string }) {
             isEnabled ? enableBiometry() : biometry.disable(),
         }}
         errorMessage={token.errorMessage}
-        onChangePin={() => router.push('/token/enrol?mode=change')}
-        onForgotPin={() => router.push('/token/enrol?mode=reset')}
+        onChangePin={() => router.navigate('/token/enrol?mode=change')}
+        onForgotPin={() => router.navigate('/token/enrol?mode=reset')}
         onBack={router.back}
       />
       <TokenSheet {...token.sheetProps} />

@@ -28,7 +28,7 @@ export default function AmountRoute() {
       blockedReason={blockedReason}
       onSubmit={({ amount, note }) => {
         setDraft({ ...draft, amount, note })
-        router.push('/transfer/review')
+        router.navigate('/transfer/review')
       }}
       onBack={router.back}
     />

@@ -33,7 +33,7 @@ function DestinationStep() {
   function startDraft(destination: DestinationInput | undefined) {
     if (!destination) return
     setDraft({ destination })
-    router.push('/transfer/recipient')
+    router.navigate('/transfer/recipient')
   }
 
   return (

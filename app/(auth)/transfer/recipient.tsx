@@ -25,7 +25,9 @@ function RecipientStep({ draft }: { draft: TransferDraft }) {
     // The user may have gone back while the recipient was looked up.
     if (!navigation.isFocused()) return
     setDraft({ ...draft, destination: form.input, recipient })
-    router.push(draft.isAmountFixed ? '/transfer/review' : '/transfer/amount')
+    router.navigate(
+      draft.isAmountFixed ? '/transfer/review' : '/transfer/amount',
+    )
   }
 
   const stepProps = {

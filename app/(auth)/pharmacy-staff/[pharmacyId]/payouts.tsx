@@ -19,7 +19,7 @@ export default function PayoutsRoute() {
       payouts={payouts}
       profile={profile.data}
       balance={summary.data?.balance}
-      onOpenPayout={({ id }) => router.push(`/transactions/${id}`)}
+      onOpenPayout={({ id }) => router.navigate(`/transactions/${id}`)}
       onBack={router.back}
     />
   )

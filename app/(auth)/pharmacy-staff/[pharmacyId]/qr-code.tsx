@@ -33,7 +33,7 @@ export default function QrCodeRoute() {
       posterRef={posterRef}
       arrivedPayments={arrivedPayments}
       onOpenPayment={({ id }) =>
-        router.push(`/pharmacy-staff/${pharmacyId}/payments/${id}`)
+        router.navigate(`/pharmacy-staff/${pharmacyId}/payments/${id}`)
       }
       onShare={sharePoster}
       onBack={router.back}

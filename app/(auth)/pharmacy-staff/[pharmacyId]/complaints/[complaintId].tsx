@@ -22,7 +22,7 @@ export default function ComplaintDetailRoute() {
       payment={payment.data}
       photo={getComplaintPhoto(pharmacyId, complaintId)}
       onOpenPayment={({ id }) =>
-        router.push(`/pharmacy-staff/${pharmacyId}/payments/${id}`)
+        router.navigate(`/pharmacy-staff/${pharmacyId}/payments/${id}`)
       }
       onBack={router.back}
     />

@@ -15,7 +15,7 @@ export default function PaymentDetailRoute() {
     <PaymentDetailScreen
       query={payment}
       onReport={() =>
-        router.push(
+        router.navigate(
           `/pharmacy-staff/${pharmacyId}/complaints/new?transactionId=${transactionId}`,
         )
       }
