@@ -9,6 +9,7 @@ import { createFakeAdapters, scanCode } from '@test/fakes/adapters'
 import { renderApp } from '@test/support/render'
 import { pressButton } from '@test/token/token-helpers'
 
+import { redirectSystemPath } from '../../app/+native-intent'
 import {
   advanceTime,
   PAY_BUTTON,
@@ -140,6 +141,15 @@ test('a response that arrives after the scanner was closed opens nothing', async
   await advanceTime(1_000)
 
   expect(getPathname()).toBe('/')
+})
+
+test("a payment link's percent-encoded characters reach the server unchanged", async () => {
+  const payloads = scriptRefusal(UNSUPPORTED)
+  const link = 'medivi://pay?pharmacy=10000008&note=%231042%20A%26B&amount=5000'
+
+  await renderApp(redirectSystemPath({ path: link, initial: true }) ?? '')
+
+  await waitFor(() => expect(payloads).toEqual([link]))
 })
 
 test('a second payment link replaces the refusal of the first', async () => {
