@@ -100,7 +100,7 @@ module.exports = defineConfig([
         },
         {
           selector:
-            "JSXAttribute MemberExpression[object.name='router'][property.name='push']",
+            "MemberExpression[object.name='router'][property.name='push']",
           message:
             'Use router.navigate: with router.push a double tap opens the route twice.',
         },

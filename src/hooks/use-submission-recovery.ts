@@ -21,6 +21,6 @@ export function useSubmissionRecovery(): void {
   }, [userId])
 
   useEffect(() => {
-    if (isResolved) router.push('/payment-result')
+    if (isResolved) router.navigate('/payment-result')
   }, [isResolved, router])
 }
