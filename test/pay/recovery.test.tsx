@@ -17,6 +17,7 @@ import {
   saveSubmission,
 } from '@src/state/unresolved-submission'
 import { scanCode } from '@test/fakes/adapters'
+import { installBackButton } from '@test/support/back-button'
 import { renderApp, restartApp, TEST_SESSION } from '@test/support/render'
 import { pressButton } from '@test/token/token-helpers'
 
@@ -149,6 +150,18 @@ describe('the outcome is unknown', () => {
     await removeSubmission(TEST_SESSION.userId, 'earlier')
 
     expect(await AsyncStorage.getItem(STORAGE_KEY)).toContain('later')
+  })
+
+  test("Android's back button does nothing while the request is sent", async () => {
+    const pressBackButton = installBackButton()
+    const requests = scriptPayments(() => new Promise(() => {}))
+    const { getPathname } = await scanFromHome()
+    await confirmPayment()
+    await waitFor(() => expect(requests).toHaveLength(1))
+
+    pressBackButton()
+
+    expect(getPathname()).toBe('/pay/review')
   })
 
   test('a restart while waiting shows the result of the stored key', async () => {

@@ -15,6 +15,7 @@ import {
   UPLOAD_ID,
 } from '@dev/fake-api/pharmacy'
 import { fakeApi } from '@dev/fake-api/server'
+import { installBackButton } from '@test/support/back-button'
 import { renderApp } from '@test/support/render'
 import {
   createEnrolledAdapters,
@@ -138,6 +139,19 @@ test('registration keeps a step when the user goes back to it', async () => {
   await pressButton('Back')
 
   expect(screen.getByLabelText('Pharmacy name')).toHaveDisplayValue('An Khang')
+})
+
+test("Android's back button returns to the previous registration step", async () => {
+  const pressBackButton = installBackButton()
+  await renderApp('/pharmacies/register')
+  await pressButton('Get started')
+  fireEvent.changeText(screen.getByLabelText('Pharmacy name'), 'An Khang')
+  await pressButton('Continue')
+  await screen.findByText('Step 2 of 4')
+
+  pressBackButton()
+
+  expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen()
 })
 
 test('an accountant is told why the account has no Edit', async () => {

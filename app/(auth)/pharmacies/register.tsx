@@ -7,6 +7,7 @@ import type { ProfileChange } from '@src/api/pharmacy'
 import { ConfirmSheet } from '@src/components/confirm-sheet'
 import { showToast } from '@src/components/toast'
 import { useAction } from '@src/hooks/use-action'
+import { useBackButton } from '@src/hooks/use-back-button'
 import { useFormExit } from '@src/hooks/use-form-exit'
 import { useProfileForm } from '@src/hooks/use-profile-form'
 import { useStaffPharmacies } from '@src/hooks/use-staff-pharmacies'
@@ -28,6 +29,8 @@ export default function RegisterPharmacyRoute() {
     router.dismissTo('/pharmacy'),
   )
   const isLastStep = step === PROFILE_SECTIONS.length
+  const returnToPreviousStep = () => setStep(step - 1)
+  useBackButton(step === INTRO_STEP ? undefined : returnToPreviousStep)
 
   async function register({
     details,
@@ -73,7 +76,7 @@ export default function RegisterPharmacyRoute() {
           errorMessage={submission.errorMessage}
           isSubmitting={submission.isRunning}
           onSubmit={submission.run}
-          onBack={() => setStep(step - 1)}
+          onBack={returnToPreviousStep}
         />
       )}
       <ConfirmSheet {...discardSheetProps} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { updateUser } from '@src/api/account'
 import { useAction } from '@src/hooks/use-action'
+import { useBackButton } from '@src/hooks/use-back-button'
 import { useBiometricConfirmation } from '@src/hooks/use-biometric-confirmation'
 import { usePinResetCode } from '@src/hooks/use-pin-reset-code'
 import { useRefreshQueries } from '@src/hooks/use-query'
@@ -41,6 +42,11 @@ function Enrolment({ mode }: { mode: EnrolmentMode }) {
   const enrolment = useTokenEnrolment(mode)
   const { sent, send } = usePinResetCode()
   const { step, enrolledPin, errorMessage, isBusy, submitAnswer } = enrolment
+  useBackButton(
+    enrolledPin || enrolment.lockSeconds > 0
+      ? undefined
+      : enrolment.returnToPreviousStep,
+  )
 
   if (enrolledPin)
     return (
