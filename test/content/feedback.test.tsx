@@ -39,14 +39,14 @@ test('blank text cannot be sent, and the screen says why', async () => {
 
   await pressButton('Send feedback')
 
-  expect(screen.getByText('Write a message before you send')).toBeOnTheScreen()
+  expect(screen.getByText('Write a message before you send.')).toBeOnTheScreen()
 })
 
 test('text over 1,000 characters is counted and refused, not truncated', async () => {
   await typeFeedback('a'.repeat(1_001))
 
   expect(screen.getByText('1001/1000')).toBeOnTheScreen()
-  expect(screen.getByText('Use at most 1,000 characters')).toBeOnTheScreen()
+  expect(screen.getByText('Use at most 1,000 characters.')).toBeOnTheScreen()
 })
 
 test('decomposed Vietnamese letters count as one character each', async () => {

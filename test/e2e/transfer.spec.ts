@@ -103,7 +103,7 @@ test('to a national ID, held until its holder is verified', async ({
   await app.tap('Verify my ID')
   await transfer.enterOwnId(nationalId)
   await app.tap('Send for review')
-  await expect(app.getText('In review')).toBeVisible()
+  await expect(app.getText('Pending review')).toBeVisible()
   await decideSubmission(nationalId, 'verify_national_id(submission_id)')
 
   await expect.poll(() => recipient.getBalance()).toBe(120_000)

@@ -62,7 +62,7 @@ describe('amount', () => {
     fireEvent.changeText(screen.getByLabelText('Note'), 'a'.repeat(141))
 
     expect(
-      screen.getByText('A note has at most 140 characters'),
+      screen.getByText('A note has at most 140 characters.'),
     ).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled()
   })

@@ -201,7 +201,7 @@ test('a typed code of the wrong length is refused and kept', async () => {
   fireEvent.changeText(await screen.findByLabelText('Pharmacy code'), '1000')
   await pressButton('Continue')
 
-  expect(screen.getByText('A pharmacy code has 8 digits')).toBeOnTheScreen()
+  expect(screen.getByText('A pharmacy code has 8 digits.')).toBeOnTheScreen()
   expect(screen.getByDisplayValue('1000')).toBeOnTheScreen()
 })
 

@@ -78,7 +78,7 @@ describe('first setup', () => {
     fireEvent.changeText(await screen.findByLabelText('Full name'), '  ')
     await pressButton('Continue')
 
-    expect(screen.getByText('Enter your full name')).toBeOnTheScreen()
+    expect(screen.getByText('Enter your full name.')).toBeOnTheScreen()
   })
 
   test('two different PINs send nothing', async () => {

@@ -118,7 +118,7 @@ test('a submission returns to the profile, which shows it in review', async () =
 
   await submitId('001 190 012 345')
 
-  expect(await screen.findByText('In review')).toBeOnTheScreen()
+  expect(await screen.findByText('Pending review')).toBeOnTheScreen()
   expect(bodies).toEqual([
     {
       fullName: 'Nguyễn Thị Hường',
