@@ -13,6 +13,7 @@ import { useLanguageStore } from '@src/state/language-store'
 import { useQueryCacheStore } from '@src/state/query-cache-store'
 import { QueryProvider } from '@src/state/query-provider'
 import { type Session, useSessionStore } from '@src/state/session-store'
+import { useDeferredSubmissionStore } from '@src/state/unresolved-submission'
 import { createFakeAdapters, type FakeAdapters } from '@test/fakes/adapters'
 
 export const TEST_SESSION: Session = {
@@ -57,6 +58,7 @@ export async function restartApp(adapters: FakeAdapters, url = '/') {
   await screen.unmountAsync()
   useSessionStore.setState(useSessionStore.getInitialState())
   useQueryCacheStore.setState({}, true)
+  useDeferredSubmissionStore.setState({}, true)
   return renderApp(url, { adapters, isSignedIn: false })
 }
 

@@ -9,6 +9,7 @@ import { setOffline } from '@src/state/connectivity-store'
 import { useLanguageStore } from '@src/state/language-store'
 import { useQueryCacheStore } from '@src/state/query-cache-store'
 import { useSessionStore } from '@src/state/session-store'
+import { useDeferredSubmissionStore } from '@src/state/unresolved-submission'
 import { FakeWebSocket } from '@test/fakes/web-socket'
 
 import { findInaccessibleControls } from './accessibility'
@@ -28,6 +29,7 @@ beforeEach(async () => {
   setOffline(false)
   useLanguageStore.setState({ language: 'en' })
   useQueryCacheStore.setState({}, true)
+  useDeferredSubmissionStore.setState({}, true)
   useSessionStore.setState(useSessionStore.getInitialState())
 })
 

@@ -237,7 +237,10 @@ describe('Token screen', () => {
     await screen.findByText('Wrong PIN. 4 attempts left.')
     await typeDigits(TEST_PIN)
 
-    await waitFor(() => expect(biometrySwitch.props.value).toBe(true))
+    // The native switch names its state `value` on iOS and `on` on Android.
+    await waitFor(() =>
+      expect(biometrySwitch.props.value ?? biometrySwitch.props.on).toBe(true),
+    )
     expect(
       adapters.biometry.setSecret.mock.calls.map(([, pin]) => pin),
     ).toEqual([TEST_PIN])

@@ -55,6 +55,15 @@ test('a saved name replaces the old one', async () => {
   expect(await screen.findByText('Lê Thị Lan')).toBeOnTheScreen()
 })
 
+test('a verified name cannot be edited', async () => {
+  serveStatus({ status: 'verified', ...SUBMITTED })
+
+  await renderApp('/profile')
+
+  await screen.findByText(/2345/)
+  expect(screen.queryByRole('button', { name: 'Edit full name' })).toBeNull()
+})
+
 test('a refused name stays in the field with the reason', async () => {
   await renderApp('/profile')
   await pressButton('Edit full name')
