@@ -23,7 +23,7 @@ export const map: typeof english = {
     count_one: '{{count}} nhà thuốc trong {{radius}}\u00A0km',
     count_other: '{{count}} nhà thuốc trong {{radius}}\u00A0km',
     partial: 'Bản đồ hiện {{shownCount}} nơi gần nhất. Cuộn để xem thêm.',
-    empty: 'Không có nhà thuốc trong {{radius}}\u00A0km',
+    empty: 'Không tìm thấy trong {{radius}}\u00A0km',
     emptyHint: 'Khu vực này chưa có nơi nhận Medivi.',
     expandRadius: 'Tìm trong {{radius}}\u00A0km',
     changeProvince: 'Chọn tỉnh, thành khác',

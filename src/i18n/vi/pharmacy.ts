@@ -43,7 +43,11 @@ export const pharmacy: typeof english = {
     live: 'Trực tiếp',
     notLive: 'Đang kết nối',
     segments: { bankCard: 'Thẻ ngân hàng', walletOrCard: 'Ví/Thẻ y tế' },
-    sources: { wallet: 'Ví', card: 'Thẻ y tế', bankCard: 'Thẻ ngân hàng' },
+    sources: {
+      wallet: 'Ví Medivi',
+      card: 'Thẻ y tế',
+      bankCard: 'Thẻ ngân hàng',
+    },
     status: {
       success: 'Đã nhận',
       reversed: 'Đã hoàn',

@@ -83,7 +83,9 @@ function TransactionResult({
           },
         ]}
       />
-      {status === 'pending' && <Footnote message={t('result.pendingHint')} />}
+      {status === 'pending' && transaction.source !== 'bankCard' && (
+        <Footnote message={t('result.pendingHint')} />
+      )}
     </>
   )
 }

@@ -43,7 +43,8 @@ export function TransactionDetailScreen(props: TransactionDetailScreenProps) {
       onBack={onBack}
       onRefresh={transaction.refresh}
       footer={
-        transaction.data && (
+        transaction.data &&
+        hasActions(transaction.data) && (
           <Actions {...props} transaction={transaction.data} />
         )
       }
@@ -137,6 +138,10 @@ function Details({ transaction }: { transaction: Transaction }) {
       ]}
     />
   )
+}
+
+function hasActions(transaction: Transaction): boolean {
+  return transaction.status === 'success' || Boolean(findFollowUp(transaction))
 }
 
 function Actions({
