@@ -10,6 +10,7 @@ import { Icon } from '@src/components/icon'
 import { Sheet } from '@src/components/sheet'
 import { Text } from '@src/components/text'
 import { TextField } from '@src/components/text-field'
+import { countCharacters } from '@src/lib/text'
 
 const MAX_NOTE_LENGTH = 140
 
@@ -24,7 +25,7 @@ export function NoteField({ note, onChange }: NoteFieldProps) {
   const [isEditing, setIsEditing] = useState(false)
   const [text, setText] = useState(note)
   const label = t('transactions:detail.note')
-  const isTooLong = text.length > MAX_NOTE_LENGTH
+  const isTooLong = countCharacters(text) > MAX_NOTE_LENGTH
 
   function closeSheet() {
     if (!isTooLong) onChange(text.trim())
