@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={clsx(
                 'grow justify-center rounded-control px-2 py-1',
-                isSelected && 'bg-white',
+                isSelected ? 'bg-white' : 'bg-gray-100',
               )}
             >
               <Text
