@@ -51,7 +51,7 @@ class Server:
         self.default_settings = create_settings(
             database_url,
             Addresses(),
-            database_pool_size=20,
+            database_pool_size=10,
             upload_directory=upload_directory,
             bank_url=get_server_url(start_http_server(create_fake_bank_app(self.fakes.bank))),
             card_gateway_url=get_server_url(start_http_server(gateway_app)),
