@@ -42,4 +42,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test that renders the router transforms every route.
   testTimeout: 120_000,
+  // A worker keeps memory from every file that it ran, and 2 cores mean a single worker.
+  workerIdleMemoryLimit: '2GB',
 }
