@@ -147,9 +147,31 @@ test('load and move to the wallet', async ({ app, page, t, capture }) => {
   }
   await expect(app.getButton(t('common:done'))).toBeVisible()
   await capture('to-wallet-result')
-  await app.tap(t('common:done'))
+})
+
+test('withdrawal', async ({ app, page, t, capture }) => {
+  const { customer, card } = await createCardholder(640_000)
+  await app.signIn(customer, '/card')
+  await hideReaderPanel(page)
   await app.tap(t('healthCard:actions.withdraw'))
   await capture('withdraw-account')
+  await app.tap(new RegExp(`^${t('transfer:bank.label')}: `))
+  await app.getText('Vietcombank').click()
+  await page
+    .getByLabel(t('transfer:destinations.bankAccount.field'), { exact: true })
+    .fill('0451 0003 4821')
+  await app.tap(t('common:next'))
+  await app.typeDigits('60000')
+  await app.tap(t('pay:amount.review'))
+  await capture('withdraw-review')
+  await app.tap(/^\S+ 60.000/)
+  await expect(app.getText(t('healthCard:password.title'))).toBeVisible()
+  await app.typeDigits(card.password)
+  await expect(app.getText(t('token:sheet.title'))).toBeVisible()
+  await app.typePin()
+  await presentCard(page, card.cardNo)
+  await expect(app.getButton(t('common:done'))).toBeVisible()
+  await capture('withdraw-result')
 })
 
 test('password change', async ({ app, page, t, capture }) => {
