@@ -44,7 +44,9 @@ export function useReceiptTexts() {
           value: formatDateTime(transaction.createdAt),
         },
         {
-          label: t('result.paidWith'),
+          label: t(
+            transaction.type === 'pay' ? 'result.paidWith' : 'review.source',
+          ),
           value: isOutgoing ? sourceLabel : undefined,
         },
         { label: t('transactions:detail.note'), value: transaction.note },

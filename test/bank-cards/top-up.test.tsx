@@ -75,3 +75,15 @@ test('a rooted phone cannot top up', async () => {
     }),
   ).toBeDisabled()
 })
+
+test('the review lists the fee, then the balance with the amount added', async () => {
+  scriptWallet({ balance: 42_000 })
+  await renderApp('/bank-card/top-up')
+  await typeDigits('250000')
+
+  await pressButton('Review')
+
+  const [firstLabel] = await screen.findAllByText(/^(Fee|Balance after)$/)
+  expect(firstLabel).toHaveTextContent('Fee')
+  expect(screen.getByText('292,000 ₫')).toBeOnTheScreen()
+})

@@ -65,6 +65,17 @@ test('sends the amount, password, PIN and proof once, and shows the result', asy
   ])
 })
 
+test('the result of a move does not call it a payment', async () => {
+  acceptMoves()
+  const { presentCard } = await confirmMoveToWallet()
+
+  await presentCard()
+
+  await findSuccess()
+  expect(screen.getByText('From')).toBeVisible()
+  expect(screen.queryByText('Paid with')).toBeNull()
+})
+
 test.each(frameIndexes.slice(0, AUTHENTICATION_FRAME_COUNT))(
   'removal at frame %i sends no money request and says that nothing changed',
   async removeAtFrame => {

@@ -58,12 +58,8 @@ export default function TopUpReviewRoute() {
           payee={payee}
           amount={amount}
           source={source}
-          rows={[
-            {
-              label: t('pay:review.balanceAfter'),
-              value: wallet.data && formatMoney(wallet.data.balance + amount),
-            },
-          ]}
+          sourceHeading={t('pay:review.payWith')}
+          balanceAfter={wallet.data && wallet.data.balance + amount}
           submitLabel={t('topUp.submit', { amount: formatMoney(amount) })}
           errorMessage={submission.errorMessage}
           blockedReason={submission.blockedReason}

@@ -66,6 +66,7 @@ export default function PayReviewRoute() {
           amount={amount}
           note={note}
           source={source}
+          sourceHeading={t('review.payWith')}
           isDuplicate={pharmacy.recentAmounts.includes(amount)}
           footnote={draft.isAmountFixed ? t('review.fixedAmount') : undefined}
           submitLabel={t('review.submit', { amount: formatMoney(amount) })}

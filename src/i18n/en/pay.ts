@@ -42,6 +42,7 @@ export const pay = {
   },
   review: {
     verified: 'Registered pharmacy',
+    source: 'From',
     payWith: 'Pay with',
     changeSource: 'Change how you pay',
     balanceAfter: 'Balance after',

@@ -43,6 +43,7 @@ export const pay: typeof english = {
   },
   review: {
     verified: 'Nhà thuốc đã đăng ký',
+    source: 'Nguồn tiền',
     payWith: 'Nguồn tiền',
     changeSource: 'Đổi nguồn tiền',
     balanceAfter: 'Số dư sau giao dịch',

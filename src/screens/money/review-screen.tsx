@@ -31,6 +31,10 @@ interface ReviewScreenProps {
   amount: number
   note?: string | null
   source: ReviewedSource
+  /** Replaces "From" above the source. */
+  sourceHeading?: string
+  /** Replaces the source's balance after the debit. */
+  balanceAfter?: number
   /** Shown before the note, the fee and the balance. */
   rows?: DetailRow[]
   isDuplicate?: boolean
@@ -54,6 +58,8 @@ export function ReviewScreen({
   amount,
   note,
   source,
+  sourceHeading,
+  balanceAfter,
   rows = [],
   isDuplicate = false,
   footnote,
@@ -76,6 +82,8 @@ export function ReviewScreen({
     !source.unavailableReason && violation?.kind === 'balance'
       ? amount - violation.limit
       : 0
+  const shownBalance =
+    balanceAfter ?? (balance === undefined ? undefined : balance - amount)
 
   const footer =
     onTopUp && shortfall > 0 && !blockedReason ? (
@@ -119,7 +127,11 @@ export function ReviewScreen({
       )}
       {children}
       <View className="gap-1.5">
-        <SourceCard source={source} onChange={onChangeSource} />
+        <SourceCard
+          heading={sourceHeading ?? t('review.source')}
+          source={source}
+          onChange={onChangeSource}
+        />
         <DetailRows
           isPlain
           rows={[
@@ -132,9 +144,9 @@ export function ReviewScreen({
             {
               label: t('review.balanceAfter'),
               value:
-                balance === undefined || refusal
+                shownBalance === undefined || refusal
                   ? undefined
-                  : formatMoney(balance - amount),
+                  : formatMoney(shownBalance),
             },
           ]}
         />
@@ -144,9 +156,11 @@ export function ReviewScreen({
 }
 
 function SourceCard({
+  heading,
   source,
   onChange,
 }: {
+  heading: string
   source: ReviewedSource
   onChange?: () => void
 }) {
@@ -155,7 +169,7 @@ function SourceCard({
   return (
     <View className="gap-1.5">
       <Text variant="small" weight="medium">
-        {t('review.payWith')}
+        {heading}
       </Text>
       <Card hasRows>
         <ListRow
