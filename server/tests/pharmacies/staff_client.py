@@ -57,7 +57,7 @@ def build_documents(customer):
 
 def build_registration(customer, **sections):
     return {
-        "details": {"name": "Nhà thuốc An Khang"},
+        "details": {"name": "Nhà thuốc Sen Biếc"},
         "location": LOCATION,
         "receivingAccount": {"bankBin": "970436", "accountNo": "0011002345678"},
         "documents": build_documents(customer),

@@ -37,14 +37,14 @@ def test_account_holder_comes_from_the_bank(server, customer, fake_bank):
 
 
 def test_pasted_details_are_normalised(server, customer):
-    name = unicodedata.normalize("NFD", "  Nhà thuốc\n An Khang ")
+    name = unicodedata.normalize("NFD", "  Nhà thuốc\n Sen Biếc ")
     details = {"name": name, "contactPhone": "(024) 3828.1234", "openingHours": " "}
     customer.post("/pharmacies", build_registration(customer, details=details))
 
     profile = StaffClient(customer, server.list_rows(Pharmacy)[0]).get("profile").json
 
     assert profile["details"] == {
-        "name": "Nhà thuốc An Khang",
+        "name": "Nhà thuốc Sen Biếc",
         "contactPhone": "02438281234",
         "openingHours": None,
     }
@@ -90,7 +90,7 @@ def test_operator_is_mailed_links_to_both_documents(server, applicant):
 
     links = [word for word in mail.body.split() if word.startswith("http")]
 
-    assert mail.subject == "[Medivi] Pharmacy registration: Nhà thuốc An Khang"
+    assert mail.subject == "[Medivi] Pharmacy registration: Nhà thuốc Sen Biếc"
     assert [server.anonymous.get(link, buffered=True).status_code for link in links] == [200, 200]
 
 
