@@ -2,7 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Uuid, column, table
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from medivi.database import Base, CreatedAt, IdentityKey, UuidKey
 from medivi.ledger.enums import (
@@ -60,6 +60,9 @@ class Transaction(Base):
     failure_reason: Mapped[FailureReason | None]
     expires_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+    # Posting fills these in, so that a new transaction can be described without a query.
+    statement_rows: Mapped[list["StatementRow"]] = relationship(viewonly=True)
 
 
 class Entry(Base):

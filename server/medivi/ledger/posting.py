@@ -4,6 +4,7 @@ import secrets
 from uuid import uuid4
 
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm.attributes import set_committed_value
 
 from medivi.clock import get_now, get_vietnam_date
 from medivi.context import Context
@@ -13,9 +14,9 @@ from medivi.ledger.announcements import announce_status
 from medivi.ledger.entries import AccountRef, Side, write_posting
 from medivi.ledger.enums import Posting, SourceType, SystemAccount, TransactionStatus
 from medivi.ledger.limits import check_movement
-from medivi.ledger.models import Transaction
+from medivi.ledger.models import StatementRow, Transaction
 from medivi.ledger.movements import Movement
-from medivi.ledger.statement_rows import add_statement_rows
+from medivi.ledger.statement_rows import add_statement_row
 
 # Crockford's Base32: no I, L, O or U, so that a reference can be read aloud.
 _REFERENCE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
@@ -91,33 +92,36 @@ def _create_transaction(
 
 
 def _publish_transaction(
-    context: Context, transaction: Transaction, new_balances: dict[int, int]
+    context: Context, transaction: Transaction, posted_rows: list[StatementRow]
 ) -> None:
-    balances: dict[int, int | None] = dict(new_balances)
-    if transaction.initiator_account_id is not None:
-        balances.setdefault(transaction.initiator_account_id, None)
-    add_statement_rows(context, transaction, balances, transaction.created_at)
-    announce_status(context, transaction, balances)
+    """List the transaction for its initiator too, and notify everyone whose statement has it."""
+    rows_by_account_id = {row.account_id: row for row in posted_rows}
+    initiator_id = transaction.initiator_account_id
+    if initiator_id is not None and initiator_id not in rows_by_account_id:
+        rows_by_account_id[initiator_id] = add_statement_row(context, transaction, initiator_id)
+    set_committed_value(transaction, "statement_rows", list(rows_by_account_id.values()))
+    announce_status(context, transaction, rows_by_account_id)
 
 
 def post_transaction(context: Context, movement: Movement) -> Transaction:
     """Check the limits and move the money at once."""
     transaction = _create_transaction(context, movement, TransactionStatus.SUCCESS)
-    day = get_vietnam_date(transaction.created_at)
-    debit = Side(get_source_account(transaction), day)
-    credit = Side(get_destination_account(transaction), day)
-    new_balances = write_posting(context, transaction, Posting.SETTLEMENT, debit, credit)
-    _publish_transaction(context, transaction, new_balances)
+    now = transaction.created_at
+    debit = Side(get_source_account(transaction), get_vietnam_date(now))
+    credit = Side(get_destination_account(transaction), get_vietnam_date(now))
+    rows = write_posting(context, transaction, Posting.SETTLEMENT, (debit, credit), now)
+    _publish_transaction(context, transaction, rows)
     return transaction
 
 
 def post_pending_transaction(context: Context, movement: Movement) -> Transaction:
     """Check the limits and hold the money. A bank card has nothing to hold until it settles."""
     transaction = _create_transaction(context, movement, TransactionStatus.PENDING)
-    new_balances = {}
+    rows = []
     if transaction.source_account_id is not None:
-        debit = Side(transaction.source_account_id, get_vietnam_date(transaction.created_at))
+        now = transaction.created_at
+        debit = Side(transaction.source_account_id, get_vietnam_date(now))
         credit = Side(SystemAccount.HOLDS)
-        new_balances = write_posting(context, transaction, Posting.HOLD, debit, credit)
-    _publish_transaction(context, transaction, new_balances)
+        rows = write_posting(context, transaction, Posting.HOLD, (debit, credit), now)
+    _publish_transaction(context, transaction, rows)
     return transaction

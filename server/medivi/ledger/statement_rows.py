@@ -1,8 +1,8 @@
-"""Writes the statement rows of a transaction."""
+"""The statement rows of a transaction. `write_posting` adds those that carry a balance."""
 
-from datetime import date, datetime
+from datetime import date
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import insert, select
 
 from medivi.clock import get_vietnam_date
 from medivi.context import Context
@@ -17,39 +17,19 @@ def get_direction(transaction: Transaction, account_id: int) -> Direction:
     return Direction.IN if account_id == transaction.dest_account_id else Direction.OUT
 
 
-def add_statement_rows(
-    context: Context,
-    transaction: Transaction,
-    balances: dict[int, int | None],
-    created_at: datetime,
-) -> None:
-    """List the transaction in the statement of each account in `balances`."""
-    context.session.execute(
-        _INSERT_ROW,
-        [
-            {
-                "account_id": account_id,
-                "transaction_id": transaction.id,
-                "direction": get_direction(transaction, account_id),
-                "type": transaction.type,
-                "source": transaction.source,
-                "day": get_vietnam_date(created_at),
-                "balance_after": balance,
-                "created_at": created_at,
-            }
-            for account_id, balance in balances.items()
-        ],
-    )
-
-
-def set_balance_after(
-    context: Context, transaction: Transaction, account_id: int, balance: int
-) -> None:
-    context.session.execute(
-        update(StatementRow)
-        .where(StatementRow.transaction_id == transaction.id, StatementRow.account_id == account_id)
-        .values(balance_after=balance)
-    )
+def add_statement_row(context: Context, transaction: Transaction, account_id: int) -> StatementRow:
+    """List the transaction for an account whose balance it has not moved."""
+    values = {
+        "account_id": account_id,
+        "transaction_id": transaction.id,
+        "direction": get_direction(transaction, account_id),
+        "type": transaction.type,
+        "source": transaction.source,
+        "day": get_vietnam_date(transaction.created_at),
+        "created_at": transaction.created_at,
+    }
+    context.session.execute(_INSERT_ROW, values)
+    return StatementRow(**values)
 
 
 def get_statement_days(context: Context, transaction: Transaction) -> dict[int, date]:

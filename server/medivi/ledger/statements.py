@@ -6,7 +6,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Table, bindparam, func, select, tuple_
+from sqlalchemy import ColumnElement, Table, bindparam, func, select, tuple_
 
 from medivi.auth.current_user import CurrentUser
 from medivi.clock import get_now
@@ -62,15 +62,30 @@ _SELECT_RECENT_AMOUNTS = select(_transactions.c.amount).where(
 )
 
 
-def _build_response(row: Row[Any]) -> TransactionResponse:
-    values = row._asdict() | {"created_at": row.listed_at}
-    if row.direction is Direction.OUT:
-        values |= {"counterparty_name": row.dest_name, "counterparty_detail": row.dest_detail}
-    else:
-        values |= {"counterparty_name": row.source_name, "counterparty_detail": row.source_detail}
-        if row.type is TransactionType.PAY:
-            values["source_ref"] = mask_number(row.source_ref)
-    return TransactionResponse.model_validate(values)
+def _build_response(values: dict[str, Any]) -> TransactionResponse:
+    """`values` has the columns of `_SELECT_ROWS`."""
+    side = "dest" if values["direction"] is Direction.OUT else "source"
+    response_values = values | {
+        "created_at": values["listed_at"],
+        "counterparty_name": values[f"{side}_name"],
+        "counterparty_detail": values[f"{side}_detail"],
+    }
+    if side == "source" and values["type"] is TransactionType.PAY:
+        response_values["source_ref"] = mask_number(values["source_ref"])
+    return TransactionResponse.model_validate(response_values)
+
+
+def describe_transaction(transaction: Transaction, account_id: int) -> TransactionResponse:
+    """Return a loaded or just posted transaction as the account's statement shows it."""
+    (row,) = (row for row in transaction.statement_rows if row.account_id == account_id)
+    return _build_response(
+        {column.name: getattr(transaction, column.name) for column in _transactions.c}
+        | {
+            "direction": row.direction,
+            "balance_after": row.balance_after,
+            "listed_at": row.created_at,
+        }
+    )
 
 
 def _build_conditions(table: Table, filters: StatementFilter) -> list[ColumnElement[bool]]:
@@ -100,7 +115,7 @@ def list_statement(
     ).all()
     page = build_page(rows, limit, lambda row: f"{row.day.toordinal()}-{row.row_id}")
     return TransactionPage(
-        items=[_build_response(row) for row in page.items], next_cursor=page.next_cursor
+        items=[_build_response(row._asdict()) for row in page.items], next_cursor=page.next_cursor
     )
 
 
@@ -119,7 +134,7 @@ def find_account_transaction(
     """Return the transaction as the account's statement shows it, or None if it is not listed."""
     parameters = {"account_id": account_id, "transaction_id": transaction_id}
     row = context.session.execute(_SELECT_ACCOUNT_ROW, parameters).one_or_none()
-    return _build_response(row) if row else None
+    return _build_response(row._asdict()) if row else None
 
 
 def get_user_transaction(
@@ -138,7 +153,7 @@ def get_user_transaction(
     ).first()
     if row is None:
         raise NotFoundError
-    return _build_response(row)
+    return _build_response(row._asdict())
 
 
 def list_recent_amounts(

@@ -23,7 +23,7 @@ from medivi.ledger.enums import (
 from medivi.ledger.errors import InvalidTransitionError
 from medivi.ledger.models import Transaction
 from medivi.ledger.posting import get_destination_account, get_source_account
-from medivi.ledger.statement_rows import add_statement_rows, get_statement_days, set_balance_after
+from medivi.ledger.statement_rows import get_statement_days
 
 
 def lock_transaction(context: Context, transaction_id: UUID) -> Transaction:
@@ -67,12 +67,7 @@ def settle_transaction(
     debit = Side(SystemAccount.HOLDS if is_held else get_source_account(transaction))
     credit_day = statement_days.get(transaction.dest_account_id or 0, get_vietnam_date(now))
     credit = Side(get_destination_account(transaction), credit_day)
-    new_balances = write_posting(context, transaction, Posting.SETTLEMENT, debit, credit)
-    for account_id, balance in new_balances.items():
-        if account_id in statement_days:
-            set_balance_after(context, transaction, account_id, balance)
-        else:
-            add_statement_rows(context, transaction, {account_id: balance}, now)
+    write_posting(context, transaction, Posting.SETTLEMENT, (debit, credit), now)
     _set_status(context, transaction, TransactionStatus.SUCCESS)
 
 
@@ -85,7 +80,8 @@ def fail_transaction(context: Context, transaction: Transaction, reason: Failure
         credit = Side(
             account_id, get_statement_days(context, transaction)[account_id], is_undo=True
         )
-        write_posting(context, transaction, Posting.REFUND, Side(SystemAccount.HOLDS), credit)
+        debit = Side(SystemAccount.HOLDS)
+        write_posting(context, transaction, Posting.REFUND, (debit, credit), get_now())
     transaction.failure_reason = reason
     _set_status(context, transaction, TransactionStatus.FAILED)
 
@@ -104,7 +100,7 @@ def reverse_transaction(context: Context, transaction: Transaction) -> None:
     statement_days = get_statement_days(context, transaction)
     debit = Side(recipient.id, statement_days[recipient.id], is_undo=True)
     credit = _get_reversal_credit(transaction, statement_days)
-    write_posting(context, transaction, Posting.REVERSAL, debit, credit)
+    write_posting(context, transaction, Posting.REVERSAL, (debit, credit), get_now())
     _set_status(context, transaction, TransactionStatus.REVERSED)
 
 

@@ -4,7 +4,7 @@ from medivi.api.router import Router
 from medivi.auth.current_user import CurrentUser
 from medivi.context import Context
 from medivi.ledger.schemas import TransactionResponse
-from medivi.ledger.statements import get_user_transaction
+from medivi.ledger.statements import describe_transaction
 from medivi.payments.schemas import PaymentBody
 from medivi.payments.service import pay_from_wallet
 
@@ -17,4 +17,4 @@ def create_payment(
 ) -> TransactionResponse:
     """Pay a pharmacy from the wallet."""
     transaction = pay_from_wallet(context, user, idempotency_key, body)
-    return get_user_transaction(context, user, transaction.id)
+    return describe_transaction(transaction, user.wallet_account_id)

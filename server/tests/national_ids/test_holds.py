@@ -55,6 +55,30 @@ def test_verification_releases_every_hold_for_the_number(
     assert recipient.get_balance() == 150_000
 
 
+def test_each_side_of_a_released_hold_shows_its_own_balance(
+    server, customer, recipient, held_transfer
+):
+    verify_national_id(recipient)
+
+    server.run_all_jobs()
+
+    rows = [client.list_transactions()[0] for client in (customer, recipient)]
+    assert [(row["direction"], row["balanceAfter"]) for row in rows] == [
+        ("out", 900_000),
+        ("in", 100_000),
+    ]
+
+
+def test_refund_leaves_the_statement_row_where_it_was(server, clock, customer, held_transfer):
+    clock.shift(HOLD_DURATION + timedelta(seconds=1))
+
+    server.run_job(refund_unclaimed_transfers)
+
+    row = customer.list_transactions()[0]
+    assert (row["status"], row["direction"]) == ("failed", "out")
+    assert (row["createdAt"], row["balanceAfter"]) == (held_transfer["createdAt"], 900_000)
+
+
 def test_release_reaches_both_statements_and_inboxes(server, customer, recipient, held_transfer):
     verify_national_id(recipient)
 
