@@ -14,10 +14,13 @@ _NOTIFY = text("SELECT pg_notify(:channel, :payload)")
 
 
 class Context:
-    def __init__(self, settings: Settings, adapters: Adapters, session: Session) -> None:
+    def __init__(
+        self, settings: Settings, adapters: Adapters, session: Session, event_engine: Engine
+    ) -> None:
         self.settings = settings
         self.adapters = adapters
         self.session = session
+        self._event_engine = event_engine
         self._pending_events: set[tuple[str, str]] = set()
 
     def publish_after_commit(self, channel: str, payload: str) -> None:
@@ -28,8 +31,8 @@ class Context:
         self.session.commit()
         while self._pending_events:
             channel, payload = self._pending_events.pop()
-            self.session.execute(_NOTIFY, {"channel": channel, "payload": payload})
-            self.session.commit()
+            with self._event_engine.connect() as connection:
+                connection.execute(_NOTIFY, {"channel": channel, "payload": payload})
 
     def rollback(self) -> None:
         self._pending_events.clear()
@@ -45,11 +48,13 @@ class Runtime:
         self.engine: Engine = create_database_engine(
             settings.database_url.get_secret_value(), settings.database_pool_size
         )
+        # Shares the pool. Without BEGIN and COMMIT, an event takes one round trip, not three.
+        self._event_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     @contextmanager
     def open_context(self) -> Iterator[Context]:
         """Yield a context that commits on exit, or rolls back on an exception."""
         with Session(self.engine, expire_on_commit=False) as session:
-            context = Context(self.settings, self.adapters, session)
+            context = Context(self.settings, self.adapters, session, self._event_engine)
             yield context
             context.commit()
