@@ -1,10 +1,15 @@
+import { areOverlapping } from '@src/lib/map/boxes'
 import {
   fitCamera,
   MAX_ZOOM,
   panCamera,
   scaleCamera,
 } from '@src/lib/map/camera'
-import { createClusterIndex, getMarkers } from '@src/lib/map/clusters'
+import {
+  createClusterIndex,
+  getMarkers,
+  getShapeBox,
+} from '@src/lib/map/clusters'
 import { type Coordinates, isInVietnam } from '@src/lib/map/coordinates'
 import { findNearestPlace, layOutPlaceLabels } from '@src/lib/map/places'
 import {
@@ -136,10 +141,31 @@ describe('clusters', () => {
     )
 
     expect(markers.length).toBeLessThanOrEqual(4)
-    expect(markers.reduce((total, marker) => total + marker.pinCount, 0)).toBe(
-      200,
-    )
+    expect(markers.flatMap(marker => marker.pins)).toHaveLength(200)
   })
+
+  test.each([1, 2, 3, 5, 10])(
+    'no marker overlaps another within %i km',
+    radiusKm => {
+      const pins = createPins(60, 0).map((pin, index) => ({
+        ...pin,
+        lat: pin.lat + (Math.sin(index) * index) / 2000,
+        lng: pin.lng + (Math.cos(index) * index) / 2000,
+      }))
+
+      const boxes = getMarkers(
+        createClusterIndex(pins),
+        createViewport(HANOI, radiusKm),
+      ).map(getShapeBox)
+
+      expect(boxes.length).toBeGreaterThan(1)
+      expect(
+        boxes.filter(box =>
+          boxes.some(other => other !== box && areOverlapping(box, other)),
+        ),
+      ).toEqual([])
+    },
+  )
 
   test('a cluster splits at its expansion zoom', () => {
     const index = createClusterIndex(createPins(2, 0.2))
@@ -161,6 +187,8 @@ describe('clusters', () => {
       createViewport(HANOI, 3),
     )
 
-    expect(markers).toMatchObject([{ pinCount: 2, expansionZoom: undefined }])
+    expect(markers).toMatchObject([
+      { pins: { length: 2 }, expansionZoom: undefined },
+    ])
   })
 })

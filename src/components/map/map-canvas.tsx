@@ -7,7 +7,7 @@ import Svg from 'react-native-svg'
 
 import type { MapViewProps } from '@src/adapters/map-view'
 import { areOverlapping, type Box } from '@src/lib/map/boxes'
-import type { Marker } from '@src/lib/map/clusters'
+import { getMarkerBox, type Marker } from '@src/lib/map/clusters'
 import { layOutPlaceLabels } from '@src/lib/map/places'
 import {
   type Camera,
@@ -19,7 +19,7 @@ import { layOutRings } from '@src/lib/map/rings'
 import { BaseLayers } from './base-layers'
 import { DistanceRings, RingLabel } from './distance-rings'
 import { MapLabel } from './map-label'
-import { getMarkerBox, MapMarker } from './map-marker'
+import { MapMarker, MARKER_TARGET_SIZE } from './map-marker'
 
 const RING_CENTER_SIZE = { width: 24, height: 24 }
 
@@ -66,7 +66,9 @@ export function MapCanvas({
   const rings = ringCenter
     ? layOutRings(region.center, region.radiusKm, viewport)
     : []
-  const markerBoxes = markers.map(getMarkerBox)
+  const markerBoxes = markers.map(marker =>
+    getMarkerBox(marker, MARKER_TARGET_SIZE),
+  )
   const labelledRings = rings.filter(
     ({ labelBox }) =>
       labelBox && !markerBoxes.some(box => areOverlapping(box, labelBox)),
@@ -101,9 +103,9 @@ export function MapCanvas({
       <View aria-hidden={isStatic} className="absolute inset-0">
         {markers.map(marker => (
           <MapMarker
-            key={marker.pin.id}
+            key={marker.pins[0].id}
             marker={marker}
-            isSelected={marker.pin.id === selectedPinId}
+            isSelected={marker.pins.some(pin => pin.id === selectedPinId)}
             onPress={() => onMarkerPress(marker)}
           />
         ))}

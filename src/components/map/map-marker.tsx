@@ -2,24 +2,28 @@ import { clsx } from 'clsx'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import type { Box } from '@src/lib/map/boxes'
-import type { Marker } from '@src/lib/map/clusters'
+import { getMarkerBox, type Marker } from '@src/lib/map/clusters'
 
 import { Text } from '../text'
 import { PinShape } from './pin-shape'
 
-const TARGET_SIZE = 46
+export const MARKER_TARGET_SIZE = { width: 46, height: 46 }
 
-/** The touch target. A cluster is centred on its position; a pin stands on it. */
-export function getMarkerBox({ pixel, pinCount }: Marker): Box {
-  const y = pinCount > 1 ? pixel.y : pixel.y - TARGET_SIZE / 2
-  return { x: pixel.x, y, width: TARGET_SIZE, height: TARGET_SIZE }
-}
-
-function ClusterShape({ pinCount }: { pinCount: number }) {
+function ClusterShape({
+  pinCount,
+  isSelected,
+}: {
+  pinCount: number
+  isSelected: boolean
+}) {
   return (
     <View className="rounded-full bg-primary-500/20 p-1">
-      <View className="h-8 min-w-8 items-center justify-center rounded-full border-2 border-white bg-primary-500">
+      <View
+        className={clsx(
+          'h-8 min-w-8 items-center justify-center rounded-full border-2 border-white',
+          isSelected ? 'bg-gray-900' : 'bg-primary-500',
+        )}
+      >
         <Text
           variant="small"
           weight="bold"
@@ -41,15 +45,16 @@ interface MapMarkerProps {
 
 export function MapMarker({ marker, isSelected, onPress }: MapMarkerProps) {
   const { t } = useTranslation('map')
-  const { x, y, width, height } = getMarkerBox(marker)
-  const isCluster = marker.pinCount > 1
+  const { x, y, width, height } = getMarkerBox(marker, MARKER_TARGET_SIZE)
+  const { pins } = marker
+  const isCluster = pins.length > 1
   return (
     <Pressable
       role="button"
       aria-label={
         isCluster
-          ? t('view.cluster', { count: marker.pinCount })
-          : t('view.pin', { name: marker.pin.name })
+          ? t('view.cluster', { count: pins.length })
+          : t('view.pin', { name: pins[0].name })
       }
       aria-selected={isSelected}
       onPress={() => onPress()}
@@ -60,7 +65,7 @@ export function MapMarker({ marker, isSelected, onPress }: MapMarkerProps) {
       style={{ left: x - width / 2, top: y - height / 2, width, height }}
     >
       {isCluster ? (
-        <ClusterShape pinCount={marker.pinCount} />
+        <ClusterShape pinCount={pins.length} isSelected={isSelected} />
       ) : (
         <PinShape isSelected={isSelected} />
       )}

@@ -10,11 +10,7 @@ import {
   type MapPin,
   type Marker,
 } from '@src/lib/map/clusters'
-import {
-  getPixel,
-  projectCoordinates,
-  type Size,
-} from '@src/lib/map/projection'
+import { projectCoordinates, type Size } from '@src/lib/map/projection'
 import { mapColors } from '@src/theme/map-colors'
 
 import { Text } from '../text'
@@ -58,7 +54,7 @@ function MeasuredMap({
   onCenterChange,
   ...canvasProps
 }: MapViewProps & { size: Size }) {
-  const { region, ringCenter, selectedPinId, isStatic } = canvasProps
+  const { region, ringCenter, isStatic } = canvasProps
   const visibleHeight = size.height - insets.top - insets.bottom
   const anchor = { x: size.width / 2, y: insets.top + visibleHeight / 2 }
   const { camera, liveCamera, gesture, isMoved, moveCamera, resetCamera } =
@@ -97,25 +93,12 @@ function MeasuredMap({
     height: 2 * CONTROLS_SIZE.height,
   }
 
-  // The selected pin is never clustered, and is last so that it is drawn on top.
-  const clusterIndex = useMemo(
-    () => createClusterIndex(pins.filter(pin => pin.id !== selectedPinId)),
-    [pins, selectedPinId],
-  )
-  const markers: Marker[] = [
-    ...getMarkers(clusterIndex, viewport),
-    ...pins
-      .filter(pin => pin.id === selectedPinId)
-      .map(pin => ({
-        pin,
-        pinCount: 1,
-        coordinates: pin,
-        pixel: getPixel(pin, viewport),
-      })),
-  ]
+  const clusterIndex = useMemo(() => createClusterIndex(pins), [pins])
+  const markers = getMarkers(clusterIndex, viewport)
 
-  function handleMarkerPress({ pin, coordinates, expansionZoom }: Marker) {
-    if (expansionZoom === undefined) onPinPress?.(pin.id)
+  function handleMarkerPress(marker: Marker) {
+    const { coordinates, expansionZoom } = marker
+    if (expansionZoom === undefined) onPinPress?.(marker.pins[0].id)
     else moveCamera({ ...projectCoordinates(coordinates), zoom: expansionZoom })
   }
 
