@@ -178,7 +178,7 @@ test('a withdrawal reaches a bank account', async ({ app, page }) => {
   await page
     .getByLabel('Account number', { exact: true })
     .fill('0451 0003 4821')
-  await app.tap('Next')
+  await app.tap('Continue')
 
   await reviewAmount(app, 60_000)
   await enterSecrets(app, card.password)

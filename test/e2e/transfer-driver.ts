@@ -54,7 +54,7 @@ export class TransferDriver {
   }
 
   async enterAmount(amount: number): Promise<void> {
-    await this.app.tap(this.t('common:next'))
+    await this.app.tap(this.t('common:continue'))
     await this.app.typeDigits(String(amount))
   }
 

@@ -154,7 +154,7 @@ test('Send again prefills the transfer and warns of the duplicate', async ({
   await app.signIn(sender, `/transactions/${id}`)
 
   await app.tap('Send again')
-  await app.tap('Next')
+  await app.tap('Continue')
   await app.tap('Review')
 
   await expect(app.getText(/in the last 5 minutes/)).toBeVisible()

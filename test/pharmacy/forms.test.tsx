@@ -124,7 +124,7 @@ test('registration stays on a step whose field is empty', async () => {
   await pressButton('Continue')
 
   expect(
-    await screen.findByText('Enter the pharmacy’s name.'),
+    await screen.findByText("Enter the pharmacy's name."),
   ).toBeOnTheScreen()
   expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen()
 })
@@ -132,20 +132,20 @@ test('registration stays on a step whose field is empty', async () => {
 test('registration keeps a step when the user goes back to it', async () => {
   await renderApp('/pharmacies/register')
   await pressButton('Get started')
-  fireEvent.changeText(screen.getByLabelText('Pharmacy name'), 'An Khang')
+  fireEvent.changeText(screen.getByLabelText('Pharmacy name'), 'Sen Biếc')
   await pressButton('Continue')
   await screen.findByText('Step 2 of 4')
 
   await pressButton('Back')
 
-  expect(screen.getByLabelText('Pharmacy name')).toHaveDisplayValue('An Khang')
+  expect(screen.getByLabelText('Pharmacy name')).toHaveDisplayValue('Sen Biếc')
 })
 
 test("Android's back button returns to the previous registration step", async () => {
   const pressBackButton = installBackButton()
   await renderApp('/pharmacies/register')
   await pressButton('Get started')
-  fireEvent.changeText(screen.getByLabelText('Pharmacy name'), 'An Khang')
+  fireEvent.changeText(screen.getByLabelText('Pharmacy name'), 'Sen Biếc')
   await pressButton('Continue')
   await screen.findByText('Step 2 of 4')
 

@@ -160,7 +160,7 @@ test('withdrawal', async ({ app, page, t, capture }) => {
   await page
     .getByLabel(t('transfer:destinations.bankAccount.field'), { exact: true })
     .fill('0451 0003 4821')
-  await app.tap(t('common:next'))
+  await app.tap(t('common:continue'))
   await app.typeDigits('60000')
   await app.tap(t('pay:amount.review'))
   await capture('withdraw-review')

@@ -95,7 +95,7 @@ test('coordinate picker', async ({ app, page, t, capture }) => {
   await app.setDevice({ location: 'denied' })
   await app.signIn(await createCustomer(), '/pharmacies/register')
   await app.tap(t('pharmacy:registration.start'))
-  await page.getByLabel(t('pharmacy:form.name')).fill('Nhà thuốc Minh Châu')
+  await page.getByLabel(t('pharmacy:form.name')).fill('Nhà thuốc Sao Khuê')
   await app.tap(t('common:continue'))
 
   await app.tap(new RegExp(`^${t('map:province.label')}`))

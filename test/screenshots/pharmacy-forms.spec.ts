@@ -15,7 +15,7 @@ test('registration', async ({ app, page, t, capture }) => {
   await expect(app.getText(t('pharmacy:registration.heading'))).toBeVisible()
   await capture('register-intro', { isMain: true })
   await app.tap(t('pharmacy:registration.start'))
-  await page.getByLabel(t('pharmacy:form.name')).fill('Nhà thuốc Minh Châu')
+  await page.getByLabel(t('pharmacy:form.name')).fill('Nhà thuốc Sao Khuê')
   await capture('register-details', { isMain: true })
   await app.tap(t('continue'))
   await expect(app.getText(t('pharmacy:form.headings.location'))).toBeVisible()
@@ -100,7 +100,7 @@ test('review states', async ({ app, page, t, capture }) => {
   await expect(app.getText(t('pharmacy:profile.submitted'))).toBeVisible()
   await reviewPharmacy(pharmacy.code)
   await owner.post(`/pharmacies/${pharmacy.id}/revisions`, {
-    details: { name: 'Nhà thuốc An Khang Mới' },
+    details: { name: 'Nhà thuốc Sen Biếc Mới' },
   })
   await expect(app.getText(t('pharmacy:profile.submitted'))).toBeHidden()
   await capture('profile-change-pending')

@@ -81,7 +81,7 @@ test('bank account', async ({ app, t, transfer, capture }) => {
     t('transfer:destinations.bankAccount.field'),
     '045100034821',
   )
-  await expect(app.getButton(t('common:next'))).toBeVisible()
+  await expect(app.getButton(t('common:continue'))).toBeVisible()
   await capture('recipient-bank-account', { isMain: true })
 
   await transfer.enterAmount(300_000)
@@ -121,9 +121,9 @@ test('national ID', async ({ app, t, transfer, capture }) => {
 test('scanned code', async ({ app, t, capture }) => {
   await app.signIn(await createCustomer({ balance: BALANCE }), '/pay')
   await app.scanCode(PERSONAL_VIETQR)
-  await expect(app.getButton(t('common:next'))).toBeVisible()
+  await expect(app.getButton(t('common:continue'))).toBeVisible()
   await capture('recipient-scanned')
-  await app.tap(t('common:next'))
+  await app.tap(t('common:continue'))
   await capture('review-scanned')
 })
 

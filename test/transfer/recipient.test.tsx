@@ -55,7 +55,7 @@ test.each(['0912345678', '84912345678', '6820417735'])(
   },
 )
 
-test('editing the number withdraws the name and the Next button', async () => {
+test('editing the number withdraws the name and the Continue button', async () => {
   await openForm('Wallet')
   await fillField(WALLET_FIELD, '0912345678')
   await screen.findByText('LE THI LAN')
@@ -63,7 +63,7 @@ test('editing the number withdraws the name and the Next button', async () => {
   await fillField(WALLET_FIELD, '091234567')
 
   expect(screen.queryByText('LE THI LAN')).toBeNull()
-  expect(screen.queryByRole('button', { name: 'Next' })).toBeNull()
+  expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull()
 })
 
 test('a late answer is not shown for an edited number', async () => {
@@ -193,7 +193,7 @@ test('a national ID must be repeated exactly', async () => {
   await fillField('ID number', '001190012345')
   await fillField('Enter the ID number again', '001190012354')
 
-  await pressButton('Next')
+  await pressButton('Continue')
 
   expect(
     await screen.findByText("The two numbers don't match."),

@@ -109,7 +109,7 @@ test('a scanned amount skips the amount step and is sent with its payload', asyn
   const requests = recordTransfers()
   await scanVietQr({ amount: 120_000, note: 'Don 1042' })
 
-  await pressButton('Next')
+  await pressButton('Continue')
   await confirmTransfer()
 
   await screen.findByText('Transfer successful')

@@ -61,7 +61,7 @@ export function recordTransfers(overrides: Partial<Transaction> = {}) {
 }
 
 export async function reviewAmount(digits: string): Promise<void> {
-  await pressButton('Next')
+  await pressButton('Continue')
   await typeDigits(digits)
   await pressButton('Review')
 }

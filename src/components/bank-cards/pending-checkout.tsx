@@ -8,6 +8,7 @@ import type { Transaction } from '@src/api/transactions'
 import { Button } from '@src/components/button'
 import { ConfirmSheet } from '@src/components/confirm-sheet'
 import { Footnote } from '@src/components/message'
+import { Notice } from '@src/components/notice'
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
 import { useOpenCheckout } from '@src/hooks/use-open-checkout'
 import { usePendingCheckout } from '@src/hooks/use-pending-checkout'
@@ -38,7 +39,7 @@ function CheckoutActions({ transaction }: PendingCheckoutProps) {
   return (
     <>
       {payment && !payment.checkout && (
-        <Footnote message={t('checkout.processing')} />
+        <Notice message={t('checkout.processing')} />
       )}
       {payment?.checkout && (
         <View className="gap-1">

@@ -58,7 +58,7 @@ function OpenTapSheet({
 
   return (
     <Sheet isOpen isDismissible={canCancel} onClose={onCancel}>
-      <View className="items-center gap-2 pt-3">
+      <View className="items-center gap-2 pb-2 pt-3">
         <View className="mb-2 h-40 justify-center">
           {isInProgress ? (
             <TapIllustration isReading={status === 'reading'} />

@@ -7,7 +7,6 @@ export const common = {
   continue: 'Continue',
   done: 'Done',
   loading: 'Loading',
-  next: 'Next',
   openSettings: 'Open settings',
   paste: 'Paste',
   retry: 'Retry',

@@ -110,7 +110,7 @@ export const healthCard = {
   unlink: {
     title: 'Unlink this card?',
     message:
-      'The {{balance}} on it stays on the card. To link it again you need the card and its password.',
+      'Its balance of {{balance}} stays on the card. To link it again you need the card and its password.',
     confirm: 'Unlink',
     cancel: 'Keep linked',
     summary: 'Unlink health card {{number}}',

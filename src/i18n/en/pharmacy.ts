@@ -37,7 +37,7 @@ export const pharmacy = {
     receivedToday_other: 'Received today · {{count}}\u00A0payments',
     count_one: '{{count}} payment received',
     count_other: '{{count}} payments received',
-    totalUnavailable: 'Today’s total is not available right now.',
+    totalUnavailable: "Today's total is not available right now.",
     live: 'Live',
     notLive: 'Reconnecting',
     segments: { bankCard: 'Bank card', walletOrCard: 'Wallet/Card' },
@@ -86,7 +86,7 @@ export const pharmacy = {
     title: 'Pharmacy QR code',
     scanToPay: 'Scan with Medivi to pay',
     code: 'Pharmacy code',
-    hint: 'Print it for your counter. Trust only this app for proof of payment, never a customer’s screenshot.',
+    hint: "Print it for your counter. Trust only this app for proof of payment, never a customer's screenshot.",
     share: 'Share or print',
   },
   request: {
@@ -133,7 +133,7 @@ export const pharmacy = {
     hints: {
       details: 'Customers see this name when they pay.',
       location: 'Customers nearby will find you on the map.',
-      receivingAccount: 'Each day’s payments go to this account that night.',
+      receivingAccount: "Each day's payments go to this account that night.",
       documents:
         'Lay each one flat, in good light, with all four corners showing.',
     },
@@ -149,7 +149,7 @@ export const pharmacy = {
     bizRegImage: 'Business registration',
     licenceImage: 'Pharmacy practice licence',
     errors: {
-      name: 'Enter the pharmacy’s name.',
+      name: "Enter the pharmacy's name.",
       address: 'Enter the address.',
       tooLong: 'Use at most {{limit}} characters.',
       contactPhone: 'Enter a phone number with 8 to 12 digits.',

@@ -9,7 +9,6 @@ export const common: typeof english = {
   continue: 'Tiếp tục',
   done: 'Xong',
   loading: 'Đang tải',
-  next: 'Tiếp tục',
   openSettings: 'Mở cài đặt',
   paste: 'Dán',
   retry: 'Thử lại',

@@ -8,7 +8,7 @@ export const healthCard: typeof english = {
   status: {
     linked: 'Đã liên kết',
     notLinked: 'Chưa liên kết',
-    locked: 'Đã khóa',
+    locked: 'Bị khóa',
   },
   actions: {
     read: 'Chạm thẻ',

@@ -51,7 +51,7 @@ export const transactions: typeof english = {
     balanceAfter: 'Số dư sau giao dịch',
     shareReceipt: 'Chia sẻ biên lai',
     payAgain: 'Thanh toán lại',
-    sendAgain: 'Chuyển lại',
+    sendAgain: 'Chuyển thêm',
     reportProblem: 'Báo sự cố',
   },
   pending: {
@@ -60,8 +60,7 @@ export const transactions: typeof english = {
     claimDeadline:
       'Nếu đến {{time}} chưa có người nhận, tiền sẽ được hoàn về ví của bạn.',
     gatewayTitle: 'Đang chờ thanh toán thẻ',
-    gateway:
-      'Kết quả sẽ hiện tại đây sau khi bạn hoàn tất trên trang thanh toán.',
+    gateway: 'Kết quả sẽ hiện tại đây khi ngân hàng xác nhận.',
     gatewayDeadline: 'Hạn thanh toán: {{time}}.',
     bankTitle: 'Đang chờ ngân hàng',
     bank: 'Vui lòng không thực hiện lại. Medivi sẽ báo khi ngân hàng phản hồi và hoàn tiền nếu không thành công.',

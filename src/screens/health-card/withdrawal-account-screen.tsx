@@ -29,7 +29,7 @@ export function WithdrawalAccountScreen({
     <>
       <Footnote message={blockedReason} />
       <Button
-        label={t('common:next')}
+        label={t('common:continue')}
         isLoading={isSubmitting}
         isDisabled={blockedReason !== undefined}
         onPress={onSubmit}

@@ -67,7 +67,7 @@ export function NationalIdScreen({
         <>
           <Footnote message={blockedReason} />
           <Button
-            label={t('common:next')}
+            label={t('common:continue')}
             isLoading={form.isChecking}
             isDisabled={blockedReason !== undefined}
             onPress={submit}

@@ -44,7 +44,7 @@ export function RecipientScreen({
         <>
           <Footnote message={blockedReason} />
           <Button
-            label={recipient ? t('common:next') : t('recipient.check')}
+            label={recipient ? t('common:continue') : t('recipient.check')}
             isDisabled={form.isChecking || blockedReason !== undefined}
             onPress={recipient ? () => onNext(recipient) : form.verify}
           />

@@ -25,7 +25,7 @@ async function uploadPhoto(customer: Customer): Promise<string> {
 /** Registers a pending pharmacy, far from the seeded ones that the map tests count. */
 export async function registerPharmacy(
   owner: Customer,
-  name = 'Nhà thuốc An Khang',
+  name = 'Nhà thuốc Sen Biếc',
 ): Promise<Pharmacy> {
   return owner.post<Pharmacy>('/pharmacies', {
     details: { name },
