@@ -18,10 +18,13 @@ const TITLE_KINDS = {
 export function useReceiptTexts() {
   const { t } = useTranslation(['pay', 'transactions'])
   const { formatDateTime } = useFormatters()
-  const { getTitle, getSourceLabel } = useTransactionLabels()
+  const { getTitle, getCounterpartyDetail, getSourceLabel } =
+    useTransactionLabels()
 
   return (transaction: Transaction) => {
     const isOutgoing = transaction.direction === 'out'
+    const isPaid =
+      transaction.type === 'pay' && transaction.status === 'success'
     const sourceLabel =
       transaction.source === 'wallet'
         ? t('review.wallet')
@@ -34,6 +37,7 @@ export function useReceiptTexts() {
       counterparty: t(isOutgoing ? 'result.to' : 'result.from', {
         name: getTitle(transaction),
       }),
+      counterpartyDetail: getCounterpartyDetail(transaction),
       rows: [
         {
           label: t('transactions:detail.reference'),
@@ -44,9 +48,7 @@ export function useReceiptTexts() {
           value: formatDateTime(transaction.createdAt),
         },
         {
-          label: t(
-            transaction.type === 'pay' ? 'result.paidWith' : 'review.source',
-          ),
+          label: t(isPaid ? 'result.paidWith' : 'review.source'),
           value: isOutgoing ? sourceLabel : undefined,
         },
         { label: t('transactions:detail.note'), value: transaction.note },

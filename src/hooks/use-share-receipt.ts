@@ -14,15 +14,19 @@ export function useShareReceipt(): (transaction: Transaction) => void {
   const getReceiptTexts = useReceiptTexts()
 
   return transaction => {
-    const { title, counterparty, rows } = getReceiptTexts(transaction)
-    const lines = [
-      t('result.receipt'),
-      title,
-      `${formatMoney(transaction.amount)} ${counterparty}`,
-      ...rows.map(({ label, value }) => `${label}: ${value}`),
-    ]
+    const { title, counterparty, counterpartyDetail, rows } =
+      getReceiptTexts(transaction)
+    const paragraphs = [
+      [t('result.receipt')],
+      [
+        title,
+        `${formatMoney(transaction.amount)} ${counterparty}`,
+        counterpartyDetail,
+      ],
+      rows.map(({ label, value }) => `${label}: ${value}`),
+    ].map(lines => lines.filter(Boolean).join('\n'))
     sharing
-      .shareText(lines.join('\n'))
+      .shareText(paragraphs.join('\n\n'))
       .catch(() => showToast(t('result.shareFailed'), 'error'))
   }
 }

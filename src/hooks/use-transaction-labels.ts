@@ -45,6 +45,14 @@ export function useTransactionLabels() {
       : getDestinationLabel(transaction)
   }
 
+  /** The address or masked account of the party that `getTitle` names. */
+  function getCounterpartyDetail(transaction: Transaction): string | undefined {
+    const { counterpartyName, counterpartyDetail } = transaction
+    return getTitle(transaction) === counterpartyName && counterpartyDetail
+      ? counterpartyDetail
+      : undefined
+  }
+
   /** Why it failed, and what happened to the money. */
   function getFailureMessage({ failureReason, source }: Transaction): string {
     const outcome = t(source === 'bankCard' ? 'notCharged' : 'refunded')
@@ -55,6 +63,7 @@ export function useTransactionLabels() {
 
   return {
     getTitle,
+    getCounterpartyDetail,
     getTypeLabel,
     getSourceLabel,
     getDestinationLabel,

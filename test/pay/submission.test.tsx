@@ -125,7 +125,12 @@ describe('a response arrives', () => {
   })
 
   test('the shared receipt has the reference and leaves out the balance', async () => {
-    scriptPayments(replyWithTransaction({ balanceAfter: 1_064_000 }))
+    scriptPayments(
+      replyWithTransaction({
+        balanceAfter: 1_064_000,
+        counterpartyDetail: '42 Hàng Bông',
+      }),
+    )
     const { adapters } = await scanFromHome()
     await confirmPayment()
 
@@ -133,8 +138,11 @@ describe('a response arrives', () => {
 
     expect(adapters.sharing.shareText.mock.calls[0][0].split('\n')).toEqual([
       'Medivi receipt',
+      '',
       'Payment successful',
       '186,000\u00A0₫ to Nhà thuốc Hồng Phúc',
+      '42 Hàng Bông',
+      '',
       'Reference: 7K4M-92QD',
       'Time: 10 Jan 2027, 09:12',
       'Paid with: Wallet',

@@ -13,11 +13,8 @@ import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 import { colors } from '@src/theme/colors'
 
 const STYLES = {
-  checking: {
-    Glyph: null,
-    halo: 'bg-primary-50',
-    disc: 'bg-primary-500',
-  },
+  // Only success is green, because a pharmacist may read the colour alone.
+  checking: { Glyph: null, halo: 'bg-pending-50', disc: 'bg-pending-600' },
   success: { Glyph: Check, halo: 'bg-primary-50', disc: 'bg-primary-500' },
   pending: { Glyph: Clock, halo: 'bg-pending-50', disc: 'bg-pending-600' },
   failed: { Glyph: X, halo: 'bg-error-50', disc: 'bg-error-600' },

@@ -55,7 +55,8 @@ function TransactionResult({
 }) {
   const { t } = useTranslation('pay')
   const { formatMoney } = useFormatters()
-  const { title, counterparty, rows } = useReceiptTexts()(transaction)
+  const { title, counterparty, counterpartyDetail, rows } =
+    useReceiptTexts()(transaction)
   const { status, amount, balanceAfter } = transaction
   const hasNewBalance =
     typeof balanceAfter === 'number' &&
@@ -68,9 +69,16 @@ function TransactionResult({
           variant="hero"
           tone={status === 'failed' ? 'secondary' : 'default'}
         />
-        <Text tone="secondary" className="mb-2 text-center">
-          {counterparty}
-        </Text>
+        <View className="mb-2">
+          <Text tone="secondary" className="text-center">
+            {counterparty}
+          </Text>
+          {transaction.type !== 'pay' && counterpartyDetail !== undefined && (
+            <Text variant="small" tone="secondary" className="text-center">
+              {counterpartyDetail}
+            </Text>
+          )}
+        </View>
       </OutcomeHeading>
       <StatusNotice transaction={transaction} />
       {children}

@@ -70,21 +70,18 @@ export function TransactionDetailScreen(props: TransactionDetailScreenProps) {
 }
 
 function Summary({ transaction }: { transaction: Transaction }) {
-  const { getTitle } = useTransactionLabels()
+  const { getTitle, getCounterpartyDetail } = useTransactionLabels()
   const { sign, tone } = getAmountStyle(transaction)
-  const title = getTitle(transaction)
-  const hasDetail =
-    title === transaction.counterpartyName &&
-    Boolean(transaction.counterpartyDetail)
+  const detail = getCounterpartyDetail(transaction)
   return (
     <View className="items-center">
       <TransactionIcon transaction={transaction} size={56} />
       <Text variant="heading" className="mt-3 text-center">
-        {title}
+        {getTitle(transaction)}
       </Text>
-      {hasDetail && (
+      {detail !== undefined && (
         <Text variant="small" tone="secondary" className="text-center">
-          {transaction.counterpartyDetail}
+          {detail}
         </Text>
       )}
       <AmountText
