@@ -22,6 +22,6 @@ export const colors = {
   },
   success: { 50: '#E7FAF2', 600: '#17794A' },
   pending: { 50: '#FFEFD2', 600: '#8A4F0B' },
-  error: { 50: '#FEEBE9', 600: '#B42B25' },
+  error: { 50: '#FEEBE9', 400: '#F2665E', 600: '#B42B25' },
   info: { 50: '#ECF5FF', 600: '#2563B8' },
 } as const

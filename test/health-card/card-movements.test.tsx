@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { buildTransaction } from '@dev/fake-api/core'
-import { TAP_ID } from '@dev/fake-api/health-card'
+import { buildHealthCard, TAP_ID } from '@dev/fake-api/health-card'
 import { dropConnection, http, replyWithError } from '@dev/fake-api/http'
 import { fakeApi } from '@dev/fake-api/server'
 import { pressButton, TEST_PIN, typeDigits } from '@test/token/token-helpers'
@@ -63,6 +63,27 @@ test('sends the amount, password, PIN and proof once, and shows the result', asy
       tap: { id: TAP_ID },
     },
   ])
+})
+
+test('All moves the whole balance of the card', async () => {
+  await openCardTab({ linkedCard: buildHealthCard({ balance: 482_500 }) })
+  await pressButton('To wallet')
+
+  await pressButton('All')
+  await pressButton('Review')
+
+  expect(
+    await screen.findByRole('button', { name: /^Move 482,500/ }),
+  ).toBeEnabled()
+})
+
+test('All is not offered when the balance is over a limit', async () => {
+  await openCardTab({ linkedCard: buildHealthCard({ balance: 6_000_000 }) })
+
+  await pressButton('To wallet')
+
+  expect(await screen.findByRole('button', { name: '200,000' })).toBeVisible()
+  expect(screen.queryByRole('button', { name: 'All' })).toBeNull()
 })
 
 test('the result of a move does not call it a payment', async () => {

@@ -150,3 +150,13 @@ describe('review', () => {
     ).toBeOnTheScreen()
   })
 })
+
+test('each key of the keypad gives haptic feedback', async () => {
+  const { adapters } = await scanFromHome({ resolution: { amount: null } })
+  await screen.findByText('Enter the amount')
+  adapters.haptics.tap.mockClear()
+
+  await typeDigits('186')
+
+  expect(adapters.haptics.tap).toHaveBeenCalledTimes(3)
+})

@@ -24,7 +24,7 @@ const BANK_ACCOUNT = {
 }
 const CARD_NO = '9704360000001234'
 
-async function scanVietQr(overrides: Partial<Schemas['QrResolution']>) {
+function scriptVietQr(overrides: Partial<Schemas['QrResolution']>) {
   fakeApi.use(
     http.post('/qr/resolve', ({ response }) =>
       response(200).json({
@@ -39,6 +39,10 @@ async function scanVietQr(overrides: Partial<Schemas['QrResolution']>) {
       }),
     ),
   )
+}
+
+async function scanVietQr(overrides: Partial<Schemas['QrResolution']>) {
+  scriptVietQr(overrides)
   const app = await openTransfer('/pay')
   await scanCode('vietqr-payload')
   await screen.findByText('LE THI LAN')
@@ -103,6 +107,22 @@ test('a scanned account is labelled and cannot be edited', async () => {
 
   expect(screen.getByText('Not a registered pharmacy')).toBeOnTheScreen()
   expect(screen.getByLabelText('Account number')).toBeDisabled()
+})
+
+test('a code scanned from the Transfer screen is paid, and Done leads Home', async () => {
+  const requests = recordTransfers()
+  scriptVietQr({})
+  const { getPathname } = await openTransfer()
+  await pressButton('Scan a VietQR code')
+  await scanCode('vietqr-payload')
+  await screen.findByText('Not a registered pharmacy')
+
+  await reviewAmount('50000')
+  await confirmTransfer()
+  await pressButton('Done')
+
+  expect(requests).toMatchObject([{ destination: BANK_ACCOUNT }])
+  expect(getPathname()).toBe('/')
 })
 
 test('a scanned amount skips the amount step and is sent with its payload', async () => {

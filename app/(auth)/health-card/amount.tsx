@@ -42,6 +42,7 @@ export default function CardAmountRoute() {
       payee={parties.payee}
       limits={parties.source.limits}
       initialAmount={draft?.amount}
+      suggestsBalance={movement.operation !== 'load'}
       blockedReason={blockedReason ?? parties.source.unavailableReason}
       onSubmit={({ amount }) => {
         setDraft({ ...movement, amount })

@@ -46,6 +46,7 @@ function DestinationStep() {
       onSelectRecipient={recipient =>
         startDraft(getRepeatableDestination(recipient))
       }
+      onScan={() => router.navigate('/pay')}
       onBack={router.back}
     />
   )

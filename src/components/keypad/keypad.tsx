@@ -4,6 +4,7 @@ import Delete from 'lucide-react-native/icons/delete'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
+import { useAdapters } from '@src/adapters/context'
 import { Icon } from '@src/components/icon'
 import { Text } from '@src/components/text'
 import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
@@ -34,6 +35,7 @@ export function Keypad({
   onDelete,
 }: KeypadProps) {
   const { t } = useTranslation('token')
+  const { haptics } = useAdapters()
   const isShortScreen = useIsShortScreen()
 
   function renderKey({ label, icon, tone, onPress }: KeypadKey) {
@@ -43,7 +45,10 @@ export function Keypad({
         role="button"
         aria-label={label}
         disabled={isDisabled}
-        onPress={() => onPress()}
+        onPress={() => {
+          haptics.tap()
+          onPress()
+        }}
         className={clsx(
           'flex-1 items-center justify-center rounded-card active:bg-gray-100',
           isShortScreen ? 'h-11' : 'h-[60px]',

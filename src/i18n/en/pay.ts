@@ -28,6 +28,7 @@ export const pay = {
     title: 'Amount',
     prompt: 'Enter the amount',
     available: '{{amount}} available',
+    wholeBalance: 'All',
     addNote: 'Add a note',
     notePlaceholder: 'For example: cough medicine',
     noteTooLong: 'A note has at most {{limit}} characters.',

@@ -1,6 +1,7 @@
 export const transfer = {
   title: 'Transfer',
   balance: 'Wallet balance',
+  scan: 'Scan a VietQR code',
   destinations: {
     wallet: {
       name: 'Wallet',

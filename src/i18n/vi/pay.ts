@@ -29,6 +29,7 @@ export const pay: typeof english = {
     title: 'Số tiền',
     prompt: 'Nhập số tiền',
     available: 'Số dư {{amount}}',
+    wholeBalance: 'Tất cả',
     addNote: 'Thêm nội dung',
     notePlaceholder: 'Ví dụ: Tiền thuốc ho',
     noteTooLong: 'Nội dung tối đa {{limit}} ký tự.',

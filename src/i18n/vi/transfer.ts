@@ -3,6 +3,7 @@ import type { transfer as english } from '../en/transfer'
 export const transfer: typeof english = {
   title: 'Chuyển tiền',
   balance: 'Số dư ví',
+  scan: 'Quét mã VietQR',
   destinations: {
     wallet: {
       name: 'Ví Medivi',

@@ -28,6 +28,8 @@ interface AmountScreenProps {
   initialNote?: string
   /** Replaces the amounts that are suggested before any input. */
   suggestions?: number[]
+  /** Suggests the whole balance too, when the limits allow it. */
+  suggestsBalance?: boolean
   hasNote?: boolean
   submitLabel?: string
   blockedReason?: string
@@ -42,6 +44,7 @@ export function AmountScreen({
   initialAmount = 0,
   initialNote = '',
   suggestions,
+  suggestsBalance = false,
   hasNote = false,
   submitLabel,
   blockedReason,
@@ -58,6 +61,14 @@ export function AmountScreen({
   // Every amount passes below the minimum while it is typed, so that is a hint, not an error.
   const isBelowMinimum = violation?.kind === 'minimum'
   const hasError = violation !== undefined && !isBelowMinimum
+  const { balance = 0 } = limits
+  const hasBalanceChip =
+    suggestsBalance && !findAmountViolation(balance, limits)
+  // A fourth chip would wrap on a narrow screen.
+  const suggestedAmounts = suggestAmounts(amount, limits, suggestions).slice(
+    0,
+    hasBalanceChip ? 2 : undefined,
+  )
 
   return (
     <Screen
@@ -100,13 +111,19 @@ export function AmountScreen({
         </View>
         {!(hasError && isShortScreen) && (
           <View className="mt-1 min-h-11 flex-row flex-wrap justify-center gap-x-2">
-            {suggestAmounts(amount, limits, suggestions).map(suggestion => (
+            {suggestedAmounts.map(suggestion => (
               <Chip
                 key={suggestion}
                 label={formatNumber(suggestion)}
                 onPress={() => setAmount(suggestion)}
               />
             ))}
+            {hasBalanceChip && (
+              <Chip
+                label={t('amount.wholeBalance')}
+                onPress={() => setAmount(balance)}
+              />
+            )}
           </View>
         )}
       </View>

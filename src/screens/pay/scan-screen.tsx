@@ -9,15 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button, IconButton } from '@src/components/button'
 import { Header } from '@src/components/header'
 import { Notice } from '@src/components/notice'
+import { ScanFrame } from '@src/components/pay/scan-frame'
 import { Text } from '@src/components/text'
 import { colors } from '@src/theme/colors'
-
-const CORNER_CLASSES = [
-  'left-0 top-0 rounded-tl-2xl border-l-4 border-t-4',
-  'right-0 top-0 rounded-tr-2xl border-r-4 border-t-4',
-  'bottom-0 left-0 rounded-bl-2xl border-b-4 border-l-4',
-  'bottom-0 right-0 rounded-br-2xl border-b-4 border-r-4',
-]
 
 interface ScanScreenProps {
   renderCamera: (isTorchOn: boolean) => ReactNode
@@ -37,6 +31,7 @@ export function ScanScreen({
   const { t } = useTranslation('pay')
   const insets = useSafeAreaInsets()
   const [isTorchOn, setIsTorchOn] = useState(false)
+  const idleStatus = failure ? 'refused' : 'searching'
 
   return (
     <View className="flex-1 bg-gray-900">
@@ -59,14 +54,7 @@ export function ScanScreen({
       <View pointerEvents="none" className="z-10 flex-row">
         <View className="flex-1 bg-black/60" />
         <View className="z-10 aspect-square w-[66%] max-w-[280px] items-center justify-center">
-          <View className="absolute -inset-1">
-            {CORNER_CLASSES.map(className => (
-              <View
-                key={className}
-                className={`absolute h-12 w-12 border-white ${className}`}
-              />
-            ))}
-          </View>
+          <ScanFrame status={isResolving ? 'reading' : idleStatus} />
           {isResolving && (
             <ActivityIndicator size="large" color={colors.white} />
           )}

@@ -1,3 +1,4 @@
+import ScanLine from 'lucide-react-native/icons/scan-line'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -5,6 +6,7 @@ import { View } from 'react-native'
 import type { DestinationType, RecentRecipient } from '@src/api/transfers'
 import type { Schemas } from '@src/api/types'
 import { Badge } from '@src/components/badge'
+import { IconButton } from '@src/components/button'
 import { Card } from '@src/components/card'
 import { EmptyState } from '@src/components/empty-state'
 import { IconCircle } from '@src/components/icon'
@@ -35,6 +37,7 @@ interface DestinationScreenProps {
   blockedReason: string | undefined
   onSelectType: (type: DestinationType) => void
   onSelectRecipient: (recipient: RecentRecipient) => void
+  onScan: () => void
   onBack: () => void
 }
 
@@ -45,6 +48,7 @@ export function DestinationScreen({
   blockedReason,
   onSelectType,
   onSelectRecipient,
+  onScan,
   onBack,
 }: DestinationScreenProps) {
   const { t } = useTranslation('transfer')
@@ -54,6 +58,14 @@ export function DestinationScreen({
     <Screen
       title={t('title')}
       onBack={onBack}
+      headerAction={
+        <IconButton
+          icon={ScanLine}
+          label={t('scan')}
+          isDisabled={isBlocked}
+          onPress={onScan}
+        />
+      }
       onRefresh={recentRecipients.refresh}
     >
       {wallet.isOffline && (
