@@ -11,8 +11,6 @@ import { useAnnouncement } from '@src/hooks/use-announcement'
 import { Icon } from './icon'
 import { Text } from './text'
 
-const HEADER_HEIGHT = 56
-
 const TOAST_KINDS = {
   success: { icon: CircleCheck, durationMs: 3000 },
   error: { icon: CircleAlert, durationMs: 6000 },
@@ -28,7 +26,7 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
   useToastStore.setState({ toast: { message, kind } })
 }
 
-/** Shows the latest toast. The root layout mounts it once, above every screen. */
+/** Shows the latest toast over the header's title, so that it covers no content. The root layout mounts it once. */
 export function ToastHost() {
   const toast = useToastStore(state => state.toast)
   const insets = useSafeAreaInsets()
@@ -46,11 +44,11 @@ export function ToastHost() {
   if (!toast) return null
   return (
     <View
-      className="absolute inset-x-4"
-      style={{ top: insets.top + HEADER_HEIGHT, pointerEvents: 'none' }}
+      className="absolute inset-x-[52px] min-h-14 justify-center"
+      style={{ top: insets.top, pointerEvents: 'none' }}
     >
       <Animated.View entering={FadeIn.duration(150)}>
-        <View className="flex-row items-center gap-2 rounded-card bg-gray-900 px-4 py-3">
+        <View className="flex-row items-center justify-center gap-2 rounded-card bg-gray-900 px-4 py-3">
           <Icon icon={TOAST_KINDS[toast.kind].icon} tone="inverse" />
           <Text
             variant="small"

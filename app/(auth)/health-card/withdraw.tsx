@@ -2,6 +2,7 @@ import { useNavigation, useRouter } from 'expo-router'
 
 import { useAction } from '@src/hooks/use-action'
 import { useBankAccountForm } from '@src/hooks/use-bank-account-form'
+import { useLinkedCardSource } from '@src/hooks/use-linked-card-source'
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
 import { WithdrawalAccountScreen } from '@src/screens/health-card/withdrawal-account-screen'
 import { useHealthCardFlow } from '@src/state/health-card-flow'
@@ -10,6 +11,7 @@ export default function CardWithdrawalRoute() {
   const router = useRouter()
   const navigation = useNavigation()
   const { draft, setDraft } = useHealthCardFlow()
+  const source = useLinkedCardSource()
   const form = useBankAccountForm()
   const blockedReason = useMoneyBlockedReason()
 
@@ -22,6 +24,7 @@ export default function CardWithdrawalRoute() {
 
   return (
     <WithdrawalAccountScreen
+      source={source}
       fieldsProps={form.fieldsProps}
       isSubmitting={submission.isRunning}
       blockedReason={blockedReason}

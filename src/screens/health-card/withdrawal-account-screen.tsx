@@ -6,10 +6,15 @@ import {
 } from '@src/components/banks/bank-account-fields'
 import { Button } from '@src/components/button'
 import { Footnote } from '@src/components/message'
+import {
+  type DisplayedSource,
+  SourceCard,
+} from '@src/components/money/source-card'
 import { Notice } from '@src/components/notice'
 import { Screen } from '@src/components/screen'
 
 interface WithdrawalAccountScreenProps {
+  source: DisplayedSource | undefined
   fieldsProps: BankAccountFieldsProps
   isSubmitting: boolean
   blockedReason: string | undefined
@@ -18,6 +23,7 @@ interface WithdrawalAccountScreenProps {
 }
 
 export function WithdrawalAccountScreen({
+  source,
   fieldsProps,
   isSubmitting,
   blockedReason,
@@ -42,6 +48,7 @@ export function WithdrawalAccountScreen({
       footer={footer}
       onBack={onBack}
     >
+      {source && <SourceCard source={source} />}
       <BankAccountFields {...fieldsProps} />
       <Notice fill="neutral" message={t('movement.withdrawalHelp')} />
     </Screen>

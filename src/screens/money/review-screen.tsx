@@ -4,33 +4,28 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Button, LinkButton } from '@src/components/button'
-import { Card } from '@src/components/card'
+import { Button } from '@src/components/button'
 import { type DetailRow, DetailRows } from '@src/components/detail-rows'
-import { IconCircle } from '@src/components/icon'
-import { ListRow } from '@src/components/list-row'
 import { ErrorMessage, Footnote } from '@src/components/message'
 import { AmountWithWords } from '@src/components/money/amount-with-words'
 import { type Payee, PayeeHeading } from '@src/components/money/payee'
+import {
+  type DisplayedSource,
+  SourceCard,
+} from '@src/components/money/source-card'
 import { Notice } from '@src/components/notice'
 import { Screen } from '@src/components/screen'
-import { Text } from '@src/components/text'
 import { useAmountTexts } from '@src/hooks/use-amount-texts'
 import { useFormatters } from '@src/hooks/use-formatters'
 import { findAmountViolation } from '@src/lib/amount-limits'
 import type { FundingSource } from '@src/lib/funding-source'
-
-type ReviewedSource = Pick<
-  FundingSource,
-  'icon' | 'label' | 'description' | 'limits' | 'unavailableReason'
->
 
 interface ReviewScreenProps {
   title: string
   payee: Payee
   amount: number
   note?: string | null
-  source: ReviewedSource
+  source: DisplayedSource & Pick<FundingSource, 'unavailableReason'>
   /** Replaces "From" above the source. */
   sourceHeading?: string
   /** Replaces the source's balance after the debit. */
@@ -128,7 +123,7 @@ export function ReviewScreen({
       {children}
       <View className="gap-1.5">
         <SourceCard
-          heading={sourceHeading ?? t('review.source')}
+          heading={sourceHeading}
           source={source}
           onChange={onChangeSource}
         />
@@ -152,43 +147,5 @@ export function ReviewScreen({
         />
       </View>
     </Screen>
-  )
-}
-
-function SourceCard({
-  heading,
-  source,
-  onChange,
-}: {
-  heading: string
-  source: ReviewedSource
-  onChange?: () => void
-}) {
-  const { t } = useTranslation(['pay', 'common'])
-  const { describeBalance } = useAmountTexts()
-  return (
-    <View className="gap-1.5">
-      <Text variant="small" weight="medium">
-        {heading}
-      </Text>
-      <Card hasRows>
-        <ListRow
-          leading={<IconCircle icon={source.icon} />}
-          title={source.label}
-          subtitle={
-            describeBalance(source.limits.balance) ?? source.description
-          }
-          trailing={
-            onChange && (
-              <LinkButton
-                label={t('common:change')}
-                accessibilityLabel={t('review.changeSource')}
-                onPress={onChange}
-              />
-            )
-          }
-        />
-      </Card>
-    </View>
   )
 }

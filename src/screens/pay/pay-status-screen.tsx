@@ -1,6 +1,7 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { EmptyState } from '@src/components/empty-state'
 import { Screen } from '@src/components/screen'
@@ -27,13 +28,15 @@ export function PayStatusScreen({
       {reason === undefined ? (
         <DetailSkeleton />
       ) : (
-        <EmptyState
-          icon={isOffline ? WifiOff : ShieldAlert}
-          fill={isOffline ? 'pending' : 'error'}
-          title={t('scan.blockedTitle')}
-          hint={reason}
-          action={onRetry && { label: t('common:retry'), onPress: onRetry }}
-        />
+        <View className="grow justify-center pb-14">
+          <EmptyState
+            icon={isOffline ? WifiOff : ShieldAlert}
+            fill={isOffline ? 'pending' : 'error'}
+            title={t('scan.blockedTitle')}
+            hint={reason}
+            action={onRetry && { label: t('common:retry'), onPress: onRetry }}
+          />
+        </View>
       )}
     </Screen>
   )
