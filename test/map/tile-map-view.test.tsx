@@ -51,11 +51,11 @@ test('pressing a cluster zooms in until it splits', () => {
   expect(screen.getByRole('button', { name: 'Pin: Second' })).toBeOnTheScreen()
 })
 
-test('the selected pin is never inside a cluster', () => {
+test('the cluster that holds the selected pin is selected', () => {
   renderMap({ selectedPinId: 'second' })
 
   expect(
-    screen.getByRole('button', { name: 'Pin: Second', selected: true }),
+    screen.getByRole('button', { name: CLUSTER_LABEL, selected: true }),
   ).toBeOnTheScreen()
 })
 
