@@ -3,10 +3,12 @@ import useSWRInfinite from 'swr/infinite'
 
 import { getErrorMessage } from '@src/api/errors'
 import type { PagedQueryState } from '@src/components/query-state'
+import { subscribeToForeground } from '@src/lib/app-state'
 import { useIsOffline } from '@src/state/connectivity-store'
 
 import { type QueryKey, useCacheEntry } from './use-cache-entry'
 import type { QueryOptions } from './use-query'
+import { useVisitNumber } from './use-visit-number'
 
 interface KeysetPage {
   items: unknown[]
@@ -27,7 +29,10 @@ export function refreshPagedQueries(): Promise<unknown> {
   return Promise.all([...refreshCallbacks].map(refresh => refresh()))
 }
 
-/** Fetches a keyset-paged list. The first page is cached for offline mode. */
+/**
+ * Fetches a keyset-paged list. Only the first page is cached: a reopened list
+ * starts there, and fetches each later page again when it is scrolled to.
+ */
 export function usePagedQuery<Page extends KeysetPage>(
   key: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page>,
@@ -35,11 +40,13 @@ export function usePagedQuery<Page extends KeysetPage>(
 ): PagedQuery<Page> {
   const { refreshIntervalMs, isPersisted = true, keepPreviousData } = options
   const { cacheKey, entry, saveEntry } = useCacheEntry<Page>(key, isPersisted)
+  const visitNumber = useVisitNumber(cacheKey)
   const isOffline = useIsOffline()
 
   function getPageKey(_index: number, previousPage: Page | null) {
     if (!cacheKey || (previousPage && !previousPage.nextCursor)) return null
-    return { cacheKey, cursor: previousPage?.nextCursor ?? undefined }
+    const cursor = previousPage?.nextCursor ?? undefined
+    return { cacheKey, visitNumber, cursor }
   }
 
   const { data, error, size, setSize, mutate } = useSWRInfinite(
@@ -48,6 +55,8 @@ export function usePagedQuery<Page extends KeysetPage>(
     {
       refreshInterval: refreshIntervalMs,
       keepPreviousData,
+      // SWR's own focus handling would refetch only the first page.
+      revalidateOnFocus: false,
       onSuccess: pages => saveEntry(pages[0]),
     },
   )
@@ -57,6 +66,7 @@ export function usePagedQuery<Page extends KeysetPage>(
     refreshCallbacks.add(refresh)
     return () => void refreshCallbacks.delete(refresh)
   }, [refresh])
+  useEffect(() => subscribeToForeground(refresh), [refresh])
 
   const cachedPage = entry?.data
   const fetchedItems = useMemo(() => data?.flatMap(page => page.items), [data])
