@@ -1,3 +1,9 @@
+import {
+  deferPaymentLink,
+  getPaymentLinkRoute,
+} from '@src/state/deferred-payment-link'
+import { useSessionStore } from '@src/state/session-store'
+
 const PAYMENT_LINK = /^medivi:\/\/pay\/?\?/i
 const CHECKOUT_RETURN_LINK =
   /^medivi:\/\/bank-card\/return\?transactionId=([\w-]+)$/
@@ -10,10 +16,11 @@ export function redirectSystemPath({
   path: string
   initial: boolean
 }): string | null {
-  // A Medivi code that the phone's own camera read goes to the server as if the app had scanned it.
   if (PAYMENT_LINK.test(path)) {
-    // The router decodes a parameter when it parses the path, and again in useLocalSearchParams.
-    return `/pay?payload=${encodeURIComponent(encodeURIComponent(path))}`
+    if (useSessionStore.getState().session) return getPaymentLinkRoute(path)
+    // The user is signed out, or the app is launching and has not restored the session yet.
+    deferPaymentLink(path)
+    return initial ? '/' : null
   }
 
   // A running app already shows the bank card payment's result; after a restart its detail opens.

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 
+import { useDeferredPaymentLink } from '@src/hooks/use-deferred-payment-link'
 import { usePushAlerts } from '@src/hooks/use-push-alerts'
 import { useSubmissionRecovery } from '@src/hooks/use-submission-recovery'
 import { STACK_OPTIONS } from '@src/theme/stack-options'
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: '(tabs)' }
 export default function SignedInLayout(): ReactElement {
   usePushAlerts()
   useSubmissionRecovery()
+  useDeferredPaymentLink()
 
   return <Stack screenOptions={STACK_OPTIONS} />
 }

@@ -4,8 +4,10 @@ import { useCallback, useRef, useState } from 'react'
 import { useAdapters } from '@src/adapters/context'
 import { getErrorMessage, isApiError } from '@src/api/errors'
 import { resolveQrPayload } from '@src/api/payments'
+import { deferPaymentLink } from '@src/state/deferred-payment-link'
 import { getRouteAfterPharmacy, usePayFlow } from '@src/state/pay-flow'
 import { useScannedTransferStore } from '@src/state/scanned-transfer'
+import { useSessionStore } from '@src/state/session-store'
 
 const RESCAN_DELAY_MS = 3_000
 
@@ -82,6 +84,8 @@ export function useCodeResolution() {
       await openNextStep(input)
     } catch (error) {
       haptics.notify('error')
+      if (input.origin === 'link' && useSessionStore.getState().hasExpired)
+        deferPaymentLink(input.payload)
       if (input.origin === 'camera') {
         // A refusal would only be repeated.
         const delayMs = isApiError(error) ? Infinity : RESCAN_DELAY_MS
