@@ -19,6 +19,7 @@ export const browserBiometry: Biometry = {
     await browserKeychain.set(key, value)
     return true
   },
+  hasSecret: async key => (await browserKeychain.get(key)) !== null,
   getSecret: async key =>
     useDeviceStore.getState().isBiometryAccepted
       ? browserKeychain.get(key)

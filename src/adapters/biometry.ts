@@ -5,6 +5,7 @@ import {
   ERROR_CODE,
   getGenericPassword,
   getSupportedBiometryType,
+  hasGenericPassword,
   resetGenericPassword,
   setGenericPassword,
   STORAGE_TYPE,
@@ -15,13 +16,18 @@ import { waitUntilActive } from '@src/lib/app-state'
 
 export type BiometryType = 'face' | 'fingerprint'
 
-/** Keychain items behind a face or fingerprint prompt. On iOS a new enrolment erases them. */
+/**
+ * Keychain items behind a face or fingerprint prompt. iOS invalidates them at
+ * each new enrolment, and Android when the screen lock is removed.
+ */
 export interface Biometry {
   /** Null when the phone has no sensor or nothing is enrolled. */
   getType: () => Promise<BiometryType | null>
   /** Returns false when the user did not pass the prompt, which only Android shows for a write. */
   setSecret: (key: string, value: string, prompt: string) => Promise<boolean>
-  /** Returns null when the user did not pass the prompt, or the item is gone. */
+  /** Shows no prompt. Android reports an invalidated item as present until `getSecret` has read it. */
+  hasSecret: (key: string) => Promise<boolean>
+  /** Returns null when the user did not pass the prompt, or when the item is invalid, which removes it. */
   getSecret: (key: string, prompt: string) => Promise<string | null>
   removeSecret: (key: string) => Promise<void>
 }
@@ -34,6 +40,12 @@ const FAULT_CODES: unknown[] = [
   ERROR_CODE.STORAGE_ACCESS_ERROR,
   ERROR_CODE.INTERNAL_ERROR,
   undefined,
+]
+
+// Android either rejects an invalidated key, or has deleted it and fails to decrypt with a new one.
+const INVALID_ITEM_CODES: unknown[] = [
+  ERROR_CODE.AUTH_INVALIDATED,
+  ERROR_CODE.INTERNAL_ERROR,
 ]
 
 function ignoreFailedPrompt(error: { code?: string }): false {
@@ -63,10 +75,16 @@ export const nativeBiometry: Biometry = {
     }).catch(ignoreFailedPrompt)
     return result !== false
   },
+  hasSecret: key => hasGenericPassword({ service: key }),
   async getSecret(key, prompt) {
     const credentials = await getGenericPassword(
       buildOptions(key, prompt),
-    ).catch(ignoreFailedPrompt)
+    ).catch(async (error: { code?: string }) => {
+      if (!INVALID_ITEM_CODES.includes(error.code))
+        return ignoreFailedPrompt(error)
+      await resetGenericPassword({ service: key })
+      return null
+    })
     // The secret arrives before the Face ID prompt has closed, and an inactive app cannot start
     // an NFC session or the in-app browser.
     await waitUntilActive()

@@ -17,11 +17,19 @@ export function useBiometricConfirmation() {
   const storage = useTokenStorage()
   const [type, setType] = useState<BiometryType | null>(null)
   const [isEnabled, setIsEnabled] = useState(false)
+  const [wasInvalidated, setWasInvalidated] = useState(false)
 
   useFocusEffect(
     useCallback(() => {
-      void biometry.getType().then(setType)
-      void storage.hasPin().then(setIsEnabled)
+      async function loadSetting() {
+        setType(await biometry.getType())
+        setIsEnabled(await storage.hasPin())
+        if (await storage.removeInvalidatedPin()) {
+          setIsEnabled(false)
+          setWasInvalidated(true)
+        }
+      }
+      loadSetting().catch(showFailure)
     }, [biometry, storage]),
   )
 
@@ -29,6 +37,7 @@ export function useBiometricConfirmation() {
     /** Null when the phone has no biometry. */
     type,
     isEnabled,
+    wasInvalidated: wasInvalidated && !isEnabled,
     /** The server must have accepted `pin`: a wrong one would lock the token unseen. */
     enable: (pin: string) =>
       storage.savePin(pin).then(setIsEnabled, showFailure),

@@ -84,7 +84,12 @@ export function useTokenConfirmation() {
   async function submitStoredPin(current: Prompt) {
     try {
       const pin = await storage.loadPin()
-      if (pin && navigation.isFocused()) await submitPin(current, pin)
+      if (pin) {
+        if (navigation.isFocused()) await submitPin(current, pin)
+      } else if (await storage.removeInvalidatedPin()) {
+        const errorMessage = t('biometry.invalidatedInSheet')
+        setPrompt({ ...current, biometryType: null, errorMessage })
+      }
     } catch {
       setPrompt({ ...current, errorMessage: t('biometry.unavailable') })
     }

@@ -20,8 +20,15 @@ export function useTokenStorage() {
   return useMemo(() => {
     const credentialKey = `token-credential.${userId}`
     const pinKey = `token-pin.${userId}`
-    // Reading `pinKey` prompts the user, so its presence is recorded separately.
+    // Records the user's choice, which outlives a `pinKey` that the system has invalidated.
     const hasPinKey = `token-has-pin.${userId}`
+
+    const hasPin = async () => Boolean(await keychain.get(hasPinKey))
+
+    async function removePin() {
+      await keychain.remove(hasPinKey)
+      await biometry.removeSecret(pinKey)
+    }
 
     return {
       async loadCredential(): Promise<TokenCredential | null> {
@@ -32,8 +39,8 @@ export function useTokenStorage() {
         keychain.set(credentialKey, JSON.stringify(credential)),
       removeCredential: () => keychain.remove(credentialKey),
 
-      hasPin: async () => Boolean(await keychain.get(hasPinKey)),
-      /** Resolves to null when the user cancels the biometric prompt. */
+      hasPin,
+      /** Resolves to null when the user cancels the biometric prompt, or the PIN was invalidated. */
       loadPin: () => biometry.getSecret(pinKey, t('biometry.prompt')),
       /** Resolves to false when the user cancels the biometric prompt. */
       async savePin(pin: string) {
@@ -45,9 +52,13 @@ export function useTokenStorage() {
         if (isSaved) await keychain.set(hasPinKey, 'true')
         return isSaved
       },
-      async removePin() {
-        await keychain.remove(hasPinKey)
-        await biometry.removeSecret(pinKey)
+      removePin,
+      /** Turns biometric confirmation off if the system has invalidated the PIN, and then resolves to true. */
+      async removeInvalidatedPin() {
+        if (!(await hasPin()) || (await biometry.hasSecret(pinKey)))
+          return false
+        await removePin()
+        return true
       },
     }
   }, [keychain, biometry, userId, t])

@@ -105,14 +105,31 @@ describe('biometry', () => {
   test.each([
     ERROR_CODE.AUTH_CANCELED,
     ERROR_CODE.AUTH_ERROR,
-    ERROR_CODE.AUTH_INVALIDATED,
     ERROR_CODE.BIOMETRIC_LOCKOUT,
     ERROR_CODE.BIOMETRIC_NOT_ENROLLED,
-  ])('reports a read that fails with %s as null', async code => {
-    library.getGenericPassword.mockRejectedValue({ code })
+  ])(
+    'reports a read that fails with %s as null, and keeps the item',
+    async code => {
+      library.resetGenericPassword.mockClear()
+      library.getGenericPassword.mockRejectedValue({ code })
 
-    expect(await nativeBiometry.getSecret('key', 'Confirm')).toBeNull()
-  })
+      expect(await nativeBiometry.getSecret('key', 'Confirm')).toBeNull()
+      expect(library.resetGenericPassword).not.toHaveBeenCalled()
+    },
+  )
+
+  test.each([ERROR_CODE.AUTH_INVALIDATED, ERROR_CODE.INTERNAL_ERROR])(
+    'removes an item whose read fails with %s',
+    async code => {
+      library.resetGenericPassword.mockClear()
+      library.getGenericPassword.mockRejectedValue({ code })
+
+      expect(await nativeBiometry.getSecret('key', 'Confirm')).toBeNull()
+      expect(library.resetGenericPassword).toHaveBeenCalledWith({
+        service: 'key',
+      })
+    },
+  )
 
   test('returns a secret only once the app is active again', async () => {
     library.getGenericPassword.mockResolvedValue({

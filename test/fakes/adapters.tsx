@@ -91,6 +91,7 @@ function createFakeBiometry() {
   const items = new Map<string, string>()
   return jest.mocked<Biometry>({
     getType: jest.fn(async () => null),
+    hasSecret: jest.fn(async key => items.has(key)),
     getSecret: jest.fn(async key => items.get(key) ?? null),
     setSecret: jest.fn(async (key, value) => {
       items.set(key, value)

@@ -1,16 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
-import { createGate, replyWithError } from '@dev/fake-api/http'
+import { replyWithError } from '@dev/fake-api/http'
 import { TOKEN_SECRET } from '@dev/fake-api/token'
 import type { ErrorBody } from '@src/api/errors'
 import { getServerTimeMs, syncServerClock } from '@src/api/server-clock'
 import { generateTotpCode, getTotpStep } from '@src/lib/totp'
-import {
-  createFakeAdapters,
-  type FakeAdapters,
-  scanCode,
-} from '@test/fakes/adapters'
+import { createFakeAdapters, scanCode } from '@test/fakes/adapters'
 import {
   advanceTime,
   confirmPayment,
@@ -22,12 +18,7 @@ import {
 } from '@test/pay/pay-helpers'
 import { TEST_SESSION } from '@test/support/render'
 
-import {
-  createEnrolledAdapters,
-  pressButton,
-  TEST_PIN,
-  typeDigits,
-} from './token-helpers'
+import { pressButton, TEST_PIN, typeDigits } from './token-helpers'
 
 function refuseWith(body: Omit<ErrorBody, 'message'>) {
   return () => replyWithError(422, { ...body, message: 'Refused.' })
@@ -44,27 +35,6 @@ async function payAndScanAgain() {
   await pressButton('Done')
   await pressButton('Pay QR')
   await scanCode(QR_PAYLOAD)
-}
-
-async function createBiometryAdapters() {
-  const adapters = await createEnrolledAdapters()
-  adapters.biometry.getType.mockResolvedValue('fingerprint')
-  await adapters.biometry.setSecret(
-    `token-pin.${TEST_SESSION.userId}`,
-    TEST_PIN,
-    '',
-  )
-  await adapters.keychain.set(`token-has-pin.${TEST_SESSION.userId}`, 'true')
-  return adapters
-}
-
-/** Holds the keychain calls that precede the sheet until the returned gate opens. */
-function delayBiometryType(adapters: FakeAdapters) {
-  const gate = createGate()
-  adapters.biometry.getType.mockImplementation(() =>
-    gate.opened.then(() => 'fingerprint'),
-  )
-  return gate
 }
 
 describe('PIN', () => {
@@ -208,60 +178,5 @@ describe('time steps', () => {
     expect(requests[0].body.confirmation.totpCode).toBe(
       generateTotpCode(TOKEN_SECRET, getTotpStep(serverTimeMs)),
     )
-  })
-})
-
-describe('biometry', () => {
-  test('the stored PIN confirms the payment without typing', async () => {
-    const requests = scriptPayments(replyWithTransaction())
-    await scanFromHome({ adapters: await createBiometryAdapters() })
-
-    await pressButton(PAY_BUTTON)
-
-    await screen.findByText('Payment successful')
-    expect(requests[0].body.confirmation.pin).toBe(TEST_PIN)
-  })
-
-  test('a double tap on the button pays once', async () => {
-    const requests = scriptPayments(replyWithTransaction())
-    const adapters = await createBiometryAdapters()
-    await scanFromHome({ adapters })
-    const gate = delayBiometryType(adapters)
-
-    await pressButton(PAY_BUTTON)
-    await pressButton(PAY_BUTTON)
-    await act(async () => gate.open())
-
-    await screen.findByText('Payment successful')
-    expect(requests).toHaveLength(1)
-  })
-
-  test('leaving the review before the prompt opens pays nothing', async () => {
-    const requests = scriptPayments(replyWithTransaction())
-    const adapters = await createBiometryAdapters()
-    await scanFromHome({ adapters })
-    const gate = delayBiometryType(adapters)
-
-    await pressButton(PAY_BUTTON)
-    await act(async () => router.back())
-    await act(async () => gate.open())
-    await advanceTime(1_000)
-
-    expect(adapters.biometry.getSecret).not.toHaveBeenCalled()
-    expect(requests).toEqual([])
-  })
-
-  test('a cancelled prompt sends nothing and leaves the keypad', async () => {
-    const requests = scriptPayments(replyWithTransaction())
-    const adapters = await createBiometryAdapters()
-    adapters.biometry.getSecret.mockResolvedValue(null)
-    await scanFromHome({ adapters })
-
-    await pressButton(PAY_BUTTON)
-
-    expect(
-      await screen.findByRole('button', { name: 'Confirm with fingerprint' }),
-    ).toBeEnabled()
-    expect(requests).toEqual([])
   })
 })

@@ -59,6 +59,10 @@ export const token = {
     enableSummary: 'To confirm without typing it next time',
     prompt: 'Confirm with your Medivi token',
     unavailable: "That didn't work. Type your PIN instead.",
+    invalidated:
+      "Face or fingerprint confirmation is off because this phone's lock settings changed. You can turn it on again below.",
+    invalidatedInSheet:
+      "This phone's lock settings changed, so type your PIN. To turn face or fingerprint back on, open More, then Token.",
   },
   setup: {
     title: 'Set up token',

@@ -60,6 +60,10 @@ export const token: typeof english = {
     enableSummary: 'Để lần sau xác nhận không cần nhập mã',
     prompt: 'Xác nhận bằng Token Medivi',
     unavailable: 'Chưa xác thực được. Vui lòng nhập mã PIN.',
+    invalidated:
+      'Xác nhận bằng vân tay hoặc khuôn mặt đã tắt vì cài đặt khóa máy thay đổi. Bạn có thể bật lại ở bên dưới.',
+    invalidatedInSheet:
+      'Cài đặt khóa máy đã thay đổi, hãy nhập mã PIN. Để bật lại vân tay hoặc khuôn mặt, vào Thêm, chọn Token.',
   },
   setup: {
     title: 'Thiết lập Token',

@@ -6,6 +6,7 @@ import { Card } from '@src/components/card'
 import { IconCircle } from '@src/components/icon'
 import { ListRow } from '@src/components/list-row'
 import { ErrorMessage, Footnote } from '@src/components/message'
+import { Notice } from '@src/components/notice'
 import { Screen } from '@src/components/screen'
 import {
   BiometrySwitch,
@@ -20,7 +21,7 @@ import { TokenRestrictionNotice } from '@src/components/token/token-notices'
 interface TokenScreenProps {
   currentCode: TokenCodeCardProps
   restrictedUntil: string | null | undefined
-  biometry: BiometrySwitchProps
+  biometry: BiometrySwitchProps & { wasInvalidated: boolean }
   errorMessage: string | undefined
   onChangePin: () => void
   onForgotPin: () => void
@@ -40,6 +41,9 @@ export function TokenScreen({
   return (
     <Screen title={t('title')} onBack={onBack}>
       <TokenRestrictionNotice restrictedUntil={restrictedUntil} />
+      {biometry.wasInvalidated && (
+        <Notice fill="pending" message={t('biometry.invalidated')} />
+      )}
       <TokenCodeCard {...currentCode} />
       <Footnote message={t('code.hint')} />
       <Card hasRows>
