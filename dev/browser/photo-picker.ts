@@ -27,5 +27,6 @@ export function createBrowserPhotoPicker(
       if (source === 'camera' && !isCameraAllowed()) return { status: 'denied' }
       return chooseFile()
     },
+    recoverPhoto: async () => null,
   }
 }

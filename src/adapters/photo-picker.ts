@@ -16,6 +16,8 @@ export type PhotoPickResult =
 
 export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>
+  /** Returns, once, a photo that was picked after Android had destroyed the app in the background. */
+  recoverPhoto(): Promise<PickedPhoto | null>
 }
 
 const MAX_SIDE_PIXELS = 2560
@@ -39,15 +41,20 @@ async function compressPhoto({
   return file.uri
 }
 
+async function preparePhoto(
+  asset: ImagePicker.ImagePickerAsset,
+): Promise<PickedPhoto> {
+  const uri = await compressPhoto(asset)
+  // React Native's FormData streams a file from this descriptor, which the DOM types lack.
+  const descriptor: unknown = { uri, name: 'photo.jpg', type: 'image/jpeg' }
+  return { uri, formPart: descriptor as Blob }
+}
+
 async function toPickResult(
   result: ImagePicker.ImagePickerResult,
 ): Promise<PhotoPickResult> {
   if (result.canceled) return { status: 'cancelled' }
-
-  const uri = await compressPhoto(result.assets[0])
-  // React Native's FormData streams a file from this descriptor, which the DOM types lack.
-  const descriptor: unknown = { uri, name: 'photo.jpg', type: 'image/jpeg' }
-  return { status: 'picked', photo: { uri, formPart: descriptor as Blob } }
+  return { status: 'picked', photo: await preparePhoto(result.assets[0]) }
 }
 
 export const nativePhotoPicker: PhotoPicker = {
@@ -59,5 +66,11 @@ export const nativePhotoPicker: PhotoPicker = {
     const permission = await ImagePicker.requestCameraPermissionsAsync()
     if (!permission.granted) return { status: 'denied' }
     return toPickResult(await ImagePicker.launchCameraAsync())
+  },
+  async recoverPhoto() {
+    const result = await ImagePicker.getPendingResultAsync()
+    return result && 'assets' in result && result.assets
+      ? preparePhoto(result.assets[0])
+      : null
   },
 }

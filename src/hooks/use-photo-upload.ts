@@ -8,6 +8,10 @@ import { getErrorMessage, NoResponseError } from '@src/api/errors'
 import { uploadPhoto } from '@src/api/uploads'
 import { showToast } from '@src/components/toast'
 import type { PhotoFieldState } from '@src/components/uploads/photo-field'
+import {
+  setRecoveredPhoto,
+  useRecoveredPhotoStore,
+} from '@src/state/recovered-photo'
 
 interface UploadState {
   image?: ImageSource
@@ -25,6 +29,7 @@ export function usePhotoUpload(
   const { photoPicker, openSettings } = useAdapters()
   const [upload, setUpload] = useState<UploadState>(initialUpload)
   const [isCameraDenied, setIsCameraDenied] = useState(false)
+  const recoveredPhoto = useRecoveredPhotoStore(state => state.photo)
   const abortController = useRef<AbortController>(null)
 
   useEffect(() => () => abortController.current?.abort(), [])
@@ -68,6 +73,12 @@ export function usePhotoUpload(
     failureMessage: upload.failureMessage,
     isCameraDenied,
     onPick: pickPhoto,
+    onPickRecovered:
+      recoveredPhoto &&
+      (() => {
+        setRecoveredPhoto(undefined)
+        void sendPhoto(recoveredPhoto)
+      }),
     onRetry: retryablePhoto && (() => sendPhoto(retryablePhoto)),
     onRemove: () => {
       abortController.current?.abort()

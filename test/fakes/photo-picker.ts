@@ -1,14 +1,16 @@
-import type { PhotoPicker, PhotoPickResult } from '@src/adapters/photo-picker'
+import type { PhotoPicker, PickedPhoto } from '@src/adapters/photo-picker'
+
+export const FAKE_PHOTO: PickedPhoto = {
+  uri: 'file:///photo.jpg',
+  formPart: new Blob(['photo'], { type: 'image/jpeg' }),
+}
 
 export function createFakePhotoPicker() {
-  const result: PhotoPickResult = {
-    status: 'picked',
-    photo: {
-      uri: 'file:///photo.jpg',
-      formPart: new Blob(['photo'], { type: 'image/jpeg' }),
-    },
-  }
-  return {
-    pickPhoto: jest.fn<Promise<PhotoPickResult>, [string]>(async () => result),
-  } satisfies PhotoPicker
+  return jest.mocked<PhotoPicker>({
+    pickPhoto: jest.fn(async () => ({
+      status: 'picked' as const,
+      photo: FAKE_PHOTO,
+    })),
+    recoverPhoto: jest.fn(async () => null),
+  })
 }

@@ -51,3 +51,24 @@ test('a refused camera permission is reported as denied', async () => {
     status: 'denied',
   })
 })
+
+test('a pending result is recovered as a JPEG', async () => {
+  mockLibraryPhoto(800, 600)
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///pending.jpg', width: 800, height: 600 }],
+  })
+
+  expect(await nativePhotoPicker.recoverPhoto()).toMatchObject({
+    uri: 'file:///converted.jpg',
+  })
+})
+
+test.each([null, { code: 'E_FAILED', message: 'Failed' }])(
+  'the pending result %j recovers no photo',
+  async result => {
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result)
+
+    expect(await nativePhotoPicker.recoverPhoto()).toBeNull()
+  },
+)

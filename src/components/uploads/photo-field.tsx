@@ -1,6 +1,7 @@
 import { Image, type ImageSource } from 'expo-image'
 import Camera from 'lucide-react-native/icons/camera'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import ImageUp from 'lucide-react-native/icons/image-up'
 import Images from 'lucide-react-native/icons/images'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useState } from 'react'
@@ -24,6 +25,8 @@ export interface PhotoFieldState {
   failureMessage: string | undefined
   isCameraDenied: boolean
   onPick: (source: PhotoSource) => void
+  /** Set while a photo from before a restart is available. */
+  onPickRecovered: (() => void) | undefined
   /** Undefined when sending the same photo again cannot succeed. */
   onRetry: (() => void) | undefined
   onRemove: () => void
@@ -43,6 +46,11 @@ export function PhotoField({
   function pickFrom(source: PhotoSource) {
     setIsSheetOpen(false)
     state.onPick(source)
+  }
+
+  function pickRecovered() {
+    setIsSheetOpen(false)
+    state.onPickRecovered?.()
   }
 
   return (
@@ -100,6 +108,13 @@ export function PhotoField({
         onClose={() => setIsSheetOpen(false)}
       >
         <View>
+          {state.onPickRecovered && (
+            <ListRow
+              title={t('useRecovered')}
+              leading={<IconCircle icon={ImageUp} />}
+              onPress={pickRecovered}
+            />
+          )}
           <ListRow
             title={t('takePhoto')}
             leading={<IconCircle icon={Camera} />}

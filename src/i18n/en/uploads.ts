@@ -4,6 +4,9 @@ export const uploads = {
   addHint: 'Take one or choose from your library',
   takePhoto: 'Take a photo',
   chooseFromLibrary: 'Choose from library',
+  recovered:
+    'Your phone closed Medivi while you were adding a photo. The photo was kept: open the form again and tap Add a photo.',
+  useRecovered: 'Use the photo that was kept',
   uploading: 'Uploading… {{percent}}%',
   uploaded: 'Uploaded',
   notUploaded: 'Not uploaded',

@@ -6,6 +6,9 @@ export const uploads: typeof english = {
   addHint: 'Chụp mới hoặc chọn từ thư viện',
   takePhoto: 'Chụp ảnh',
   chooseFromLibrary: 'Chọn từ thư viện',
+  recovered:
+    'Điện thoại đã đóng Medivi khi bạn đang thêm ảnh. Ảnh vẫn còn: hãy mở lại biểu mẫu và chạm Thêm ảnh.',
+  useRecovered: 'Dùng ảnh đã giữ lại',
   uploading: 'Đang tải lên… {{percent}}%',
   uploaded: 'Đã tải lên',
   notUploaded: 'Chưa tải lên',
