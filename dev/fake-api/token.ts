@@ -13,6 +13,7 @@ export function buildTokenStatus(
     deviceId: TOKEN_DEVICE_ID,
     lockedUntil: null,
     restrictedUntil: null,
+    resetRestriction: { hours: 24, amount: 1_000_000 },
     ...overrides,
   }
 }

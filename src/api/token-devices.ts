@@ -1,7 +1,12 @@
 import { api } from '@src/api/client'
 import type { Schemas } from '@src/api/types'
 
-export function getCurrentTokenDevice() {
+/** A response that version 1.0.0 cached has no `resetRestriction`. */
+export type TokenStatus = Omit<Schemas['TokenStatus'], 'resetRestriction'> & {
+  resetRestriction?: Schemas['ResetRestriction']
+}
+
+export function getCurrentTokenDevice(): Promise<TokenStatus> {
   return api.get('/token-devices/current')
 }
 

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage, isApiError } from '@src/api/errors'
-import { getCurrentTokenDevice } from '@src/api/token-devices'
-import type { Schemas } from '@src/api/types'
+import { getCurrentTokenDevice, type TokenStatus } from '@src/api/token-devices'
 import { useQuery } from '@src/hooks/use-query'
 import { useServerCountdown } from '@src/hooks/use-server-countdown'
 
-const EMPTY_STATUS: Schemas['TokenStatus'] = {
+const EMPTY_STATUS: TokenStatus = {
   deviceId: null,
   lockedUntil: null,
   restrictedUntil: null,
@@ -18,7 +17,7 @@ export function useTokenDevice() {
   const query = useQuery('/token-devices/current', getCurrentTokenDevice)
   const lockSeconds = useServerCountdown(query.data?.lockedUntil)
 
-  function updateStatus(changes: Partial<Schemas['TokenStatus']>) {
+  function updateStatus(changes: Partial<TokenStatus>) {
     return query.setData({ ...EMPTY_STATUS, ...query.data, ...changes })
   }
 

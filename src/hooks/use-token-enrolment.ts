@@ -121,7 +121,7 @@ export function useTokenEnrolment(mode: EnrolmentMode) {
     errorMessage,
     isBusy,
     lockSeconds: device.lockSeconds,
-    restrictedUntil: device.data?.restrictedUntil,
+    tokenStatus: device.data,
     submitAnswer,
     returnToPreviousStep: stepIndex > 0 ? returnToPreviousStep : undefined,
   }

@@ -157,7 +157,7 @@ test('Send again prefills the transfer and warns of the duplicate', async ({
   await app.tap('Continue')
   await app.tap('Review')
 
-  await expect(app.getText(/in the last 5 minutes/)).toBeVisible()
+  await expect(app.getText(/a short while ago/)).toBeVisible()
   await expect(app.getButton(/^Transfer 120,000/)).toBeEnabled()
 })
 

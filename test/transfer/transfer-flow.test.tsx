@@ -72,7 +72,7 @@ test('review warns when the same amount just went to the recipient', async () =>
   await pressButton(/LE THI LAN/)
   await reviewAmount('50000')
 
-  expect(await screen.findByText(/in the last 5 minutes/)).toBeOnTheScreen()
+  expect(await screen.findByText(/a short while ago/)).toBeOnTheScreen()
 })
 
 test('Send again repeats the destination, amount and note', async () => {

@@ -74,9 +74,7 @@ export default function TopUpReviewRoute() {
           }
           onBack={router.back}
         >
-          <TokenRestrictionNotice
-            restrictedUntil={tokenDevice.data?.restrictedUntil}
-          />
+          <TokenRestrictionNotice tokenStatus={tokenDevice.data} />
         </ReviewScreen>
       )}
       <FundingSourceSheet

@@ -88,9 +88,7 @@ export default function PayReviewRoute() {
           }
           onBack={router.back}
         >
-          <TokenRestrictionNotice
-            restrictedUntil={tokenDevice.data?.restrictedUntil}
-          />
+          <TokenRestrictionNotice tokenStatus={tokenDevice.data} />
         </ReviewScreen>
       )}
       <FundingSourceSheet

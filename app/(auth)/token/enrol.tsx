@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams, useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { updateUser } from '@src/api/account'
+import type { TokenStatus } from '@src/api/token-devices'
 import { useAction } from '@src/hooks/use-action'
 import { useBackButton } from '@src/hooks/use-back-button'
 import { useBiometricConfirmation } from '@src/hooks/use-biometric-confirmation'
@@ -50,11 +51,7 @@ function Enrolment({ mode }: { mode: EnrolmentMode }) {
 
   if (enrolledPin)
     return (
-      <Done
-        mode={mode}
-        pin={enrolledPin}
-        restrictedUntil={enrolment.restrictedUntil}
-      />
+      <Done mode={mode} pin={enrolledPin} tokenStatus={enrolment.tokenStatus} />
     )
   if (enrolment.lockSeconds > 0)
     return (
@@ -76,6 +73,7 @@ function Enrolment({ mode }: { mode: EnrolmentMode }) {
       />
     ) : (
       <ResetIntroScreen
+        tokenStatus={enrolment.tokenStatus}
         isSending={send.isRunning}
         errorMessage={send.errorMessage}
         onSend={send.run}
@@ -120,18 +118,18 @@ function FullName({ onSaved }: { onSaved: (fullName: string) => void }) {
 function Done({
   mode,
   pin,
-  restrictedUntil,
+  tokenStatus,
 }: {
   mode: EnrolmentMode
   pin: string
-  restrictedUntil?: string | null
+  tokenStatus: TokenStatus | undefined
 }) {
   const router = useRouter()
   const biometry = useBiometricConfirmation()
   return (
     <EnrolmentDoneScreen
       isPinChange={mode === 'change' || mode === 'reset'}
-      restrictedUntil={restrictedUntil}
+      tokenStatus={tokenStatus}
       biometry={{
         ...biometry,
         onChange: isEnabled =>

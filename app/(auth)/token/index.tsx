@@ -64,7 +64,7 @@ function EnrolledToken({ secret }: { secret: string }) {
     <>
       <TokenScreen
         currentCode={currentCode}
-        restrictedUntil={device.data?.restrictedUntil}
+        tokenStatus={device.data}
         biometry={{
           ...biometry,
           onChange: isEnabled =>

@@ -86,9 +86,7 @@ export default function ReviewRoute() {
         onBack={router.back}
       >
         {qrPayload !== undefined && <NotPharmacyNotice />}
-        <TokenRestrictionNotice
-          restrictedUntil={tokenDevice.data?.restrictedUntil}
-        />
+        <TokenRestrictionNotice tokenStatus={tokenDevice.data} />
       </ReviewScreen>
       <TokenSheet {...submission.sheetProps} />
     </>

@@ -1,7 +1,9 @@
 """First setup, a change of PIN or phone, and Forgot PIN."""
 
+import math
 import secrets
 from base64 import b32encode
+from datetime import timedelta
 
 from sqlalchemy.dialects.postgresql import insert
 
@@ -27,7 +29,7 @@ from medivi.token_devices.errors import (
     TrivialPinError,
 )
 from medivi.token_devices.models import TokenDevice
-from medivi.token_devices.schemas import EnrolmentRequest, TokenStatus
+from medivi.token_devices.schemas import EnrolmentRequest, ResetRestriction, TokenStatus
 from medivi.token_devices.totp import derive_secret
 
 _TOKEN_CHANGED = NotificationTemplate(
@@ -48,13 +50,18 @@ _TOKEN_RESET = NotificationTemplate(
 
 
 def get_token_status(context: Context, user: CurrentUser) -> TokenStatus:
+    reset_restriction = ResetRestriction(
+        hours=math.ceil(context.settings.reset_restriction_duration / timedelta(hours=1)),
+        amount=context.settings.reset_restriction_amount,
+    )
     device = context.session.get(TokenDevice, user.id)
     if device is None:
-        return TokenStatus()
+        return TokenStatus(reset_restriction=reset_restriction)
     return TokenStatus(
         device_id=device.device_id,
         locked_until=filter_future(device.locked_until),
         restricted_until=filter_future(device.restricted_until),
+        reset_restriction=reset_restriction,
     )
 
 

@@ -35,9 +35,17 @@ class EnrolmentResponse(ApiModel):
     secret: str
 
 
+class ResetRestriction(ApiModel):
+    """For `hours` after a PIN reset, rounded up, pharmacy payments may total `amount`."""
+
+    hours: int
+    amount: int
+
+
 class TokenStatus(ApiModel):
     """Times in the past are null. `deviceId` is null before the first enrolment."""
 
     device_id: str | None = None
     locked_until: datetime | None = None
     restricted_until: datetime | None = None
+    reset_restriction: ResetRestriction

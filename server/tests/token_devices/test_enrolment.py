@@ -128,3 +128,13 @@ def test_restriction_ends_after_twenty_four_hours(server, clock, customer, pharm
     clock.shift(timedelta(hours=24))
 
     assert customer.pay(pharmacy, 2_000_000).json["status"] == "success"
+
+
+def test_status_reports_the_configured_restriction(server, customer):
+    server.override_settings(
+        reset_restriction_duration=timedelta(hours=48), reset_restriction_amount=500_000
+    )
+
+    status = customer.get("/token-devices/current").json
+
+    assert status["resetRestriction"] == {"hours": 48, "amount": 500_000}

@@ -2,6 +2,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import type { TokenStatus } from '@src/api/token-devices'
 import { IconCircle } from '@src/components/icon'
 import { Notice } from '@src/components/notice'
 import { Text } from '@src/components/text'
@@ -33,20 +34,52 @@ export function TokenLockedPanel({ lockSeconds }: { lockSeconds: number }) {
   )
 }
 
-/** Explains the limits that follow a PIN reset. Renders nothing without `restrictedUntil`. */
+interface RestrictionNoticeProps {
+  tokenStatus: TokenStatus | undefined
+}
+
+/** Explains the limits that follow a PIN reset. Renders nothing unless they apply. */
 export function TokenRestrictionNotice({
-  restrictedUntil,
-}: {
-  restrictedUntil?: string | null
-}) {
+  tokenStatus,
+}: RestrictionNoticeProps) {
   const { t } = useTranslation('token')
   const { formatDateTime } = useFormatters()
-  if (!restrictedUntil) return null
+  const limitText = useLimitText(tokenStatus)
+  if (!tokenStatus?.restrictedUntil) return null
   return (
     <Notice
       fill="pending"
-      title={t('restriction.title', { time: formatDateTime(restrictedUntil) })}
-      message={t('restriction.message')}
+      title={t('restriction.title', {
+        time: formatDateTime(tokenStatus.restrictedUntil),
+      })}
+      message={t('restriction.message', { limitText })}
     />
   )
+}
+
+/** Warns of those limits before the reset. */
+export function ResetWarningNotice({ tokenStatus }: RestrictionNoticeProps) {
+  const { t } = useTranslation('token')
+  const limitText = useLimitText(tokenStatus)
+  const hours = tokenStatus?.resetRestriction?.hours
+  return (
+    <Notice
+      fill="pending"
+      title={
+        hours === undefined
+          ? t('reset.warningTitleWithoutHours')
+          : t('reset.warningTitle', { count: hours })
+      }
+      message={t('reset.warning', { limitText })}
+    />
+  )
+}
+
+function useLimitText(tokenStatus: TokenStatus | undefined): string {
+  const { t } = useTranslation('token')
+  const { formatMoney } = useFormatters()
+  const amount = tokenStatus?.resetRestriction?.amount
+  return amount === undefined
+    ? t('restriction.limitWithoutAmount')
+    : t('restriction.limit', { amount: formatMoney(amount) })
 }

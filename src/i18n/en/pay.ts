@@ -52,7 +52,7 @@ export const pay = {
     summary: '{{amount}} to {{name}}',
     duplicateTitle: 'You just paid this amount',
     duplicate:
-      'The same amount went to this payee in the last 5 minutes. Continue only if this is a new payment.',
+      'The same amount went to this payee a short while ago. Continue only if this is a new payment.',
     shortfall: 'You need {{amount}} more',
     topUp: 'Top up by bank card',
     wallet: 'Wallet',

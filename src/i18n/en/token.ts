@@ -14,13 +14,14 @@ export const token = {
   wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
   locked: {
     title: 'Your token is locked',
-    message: 'The PIN was wrong 5 times.\nYour money is safe.',
+    message: 'The PIN was wrong too many times.\nYour money is safe.',
     countdown: 'You can try again in',
   },
   restriction: {
     title: 'Limited until {{time}}',
-    message:
-      'Your PIN was reset, so for 24 hours you can only pay pharmacies, up to 1,000,000\u00A0₫ in total.',
+    message: 'Your PIN was reset. {{limitText}}',
+    limit: 'You can only pay pharmacies, up to {{amount}} in total.',
+    limitWithoutAmount: 'You can only pay pharmacies, up to a limited total.',
   },
   intro: {
     first: {
@@ -37,7 +38,7 @@ export const token = {
     },
     onePhone: 'Works only on this phone',
     noSms: 'No waiting for an SMS at the counter',
-    locks: 'Locks after 5 wrong PINs',
+    locks: 'Locks after repeated wrong PINs',
   },
   code: {
     label: 'Current code',
@@ -87,9 +88,10 @@ export const token = {
     title: 'Reset your PIN by SMS',
     message:
       'We will send a 6-digit code to the phone number you sign in with.',
-    warningTitle: 'Payments are limited for 24 hours afterwards',
-    warning:
-      'You can only pay pharmacies, up to 1,000,000\u00A0₫ in total. This protects you if someone takes over your SIM.',
+    warningTitle_one: 'Payments are limited for {{count}} hour afterwards',
+    warningTitle_other: 'Payments are limited for {{count}} hours afterwards',
+    warningTitleWithoutHours: 'Payments are limited for a while afterwards',
+    warning: '{{limitText}} This protects you if someone takes over your SIM.',
     sendCode: 'Send code',
   },
 }

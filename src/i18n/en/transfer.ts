@@ -45,7 +45,7 @@ export const transfer = {
     },
     nationalId: {
       name: 'ID number',
-      hint: 'Held for up to 7 days until claimed',
+      hint: 'Held until it is claimed',
       title: 'To ID number',
       field: 'ID number',
       required: 'Enter the ID number.',
@@ -80,7 +80,8 @@ export const transfer = {
     steps: {
       hold: 'We hold the money for this ID number.',
       claim: 'The recipient verifies their ID in Medivi and receives it.',
-      refund: "If they haven't after 7 days, it returns to your wallet.",
+      refund:
+        "If they don't in time, it returns to your wallet. You see the deadline after sending.",
     },
     noLookup: "We can't show a name, so check every digit.",
   },

@@ -53,7 +53,7 @@ export const pay: typeof english = {
     summary: '{{amount}} đến {{name}}',
     duplicateTitle: 'Bạn vừa trả đúng số tiền này',
     duplicate:
-      'Người nhận đã được trả cùng số tiền trong 5 phút qua. Chỉ tiếp tục nếu đây là giao dịch mới.',
+      'Người nhận vừa được trả cùng số tiền này. Chỉ tiếp tục nếu đây là giao dịch mới.',
     shortfall: 'Bạn còn thiếu {{amount}}',
     topUp: 'Nạp bằng thẻ ngân hàng',
     wallet: 'Ví Medivi',

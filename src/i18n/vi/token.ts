@@ -16,13 +16,16 @@ export const token: typeof english = {
   wrongPin_other: 'Mã PIN không đúng. Còn {{count}} lần thử.',
   locked: {
     title: 'Token đang tạm khóa',
-    message: 'Mã PIN đã bị nhập sai 5 lần.\nTiền của bạn vẫn an toàn.',
+    message: 'Mã PIN đã bị nhập sai nhiều lần.\nTiền của bạn vẫn an toàn.',
     countdown: 'Bạn có thể thử lại sau',
   },
   restriction: {
     title: 'Giới hạn đến {{time}}',
-    message:
-      'Mã PIN vừa được đặt lại nên trong 24 giờ bạn chỉ có thể thanh toán tại nhà thuốc, tổng cộng tối đa 1.000.000\u00A0₫.',
+    message: 'Mã PIN vừa được đặt lại. {{limitText}}',
+    limit:
+      'Bạn chỉ có thể thanh toán tại nhà thuốc, tổng cộng tối đa {{amount}}.',
+    limitWithoutAmount:
+      'Bạn chỉ có thể thanh toán tại nhà thuốc, với tổng số tiền có giới hạn.',
   },
   intro: {
     first: {
@@ -38,7 +41,7 @@ export const token: typeof english = {
     },
     onePhone: 'Chỉ dùng được trên điện thoại này',
     noSms: 'Không phải chờ SMS tại quầy',
-    locks: 'Tự khóa sau 5 lần nhập sai',
+    locks: 'Tự khóa khi nhập sai nhiều lần',
   },
   code: {
     label: 'Mã hiện tại',
@@ -87,9 +90,10 @@ export const token: typeof english = {
   reset: {
     title: 'Đặt lại mã PIN qua SMS',
     message: 'Medivi sẽ gửi mã 6 số đến số điện thoại bạn dùng để đăng nhập.',
-    warningTitle: 'Giao dịch bị giới hạn trong 24 giờ sau đó',
-    warning:
-      'Bạn chỉ có thể thanh toán tại nhà thuốc, tổng cộng tối đa 1.000.000\u00A0₫. Điều này bảo vệ bạn nếu SIM bị chiếm đoạt.',
+    warningTitle_one: 'Giao dịch bị giới hạn trong {{count}} giờ sau đó',
+    warningTitle_other: 'Giao dịch bị giới hạn trong {{count}} giờ sau đó',
+    warningTitleWithoutHours: 'Giao dịch bị giới hạn một thời gian sau đó',
+    warning: '{{limitText}} Điều này bảo vệ bạn nếu SIM bị chiếm đoạt.',
     sendCode: 'Gửi mã',
   },
 }

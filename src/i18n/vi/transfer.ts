@@ -47,7 +47,7 @@ export const transfer: typeof english = {
     },
     nationalId: {
       name: 'Số CCCD',
-      hint: 'Chờ nhận tối đa 7 ngày',
+      hint: 'Giữ đến khi có người nhận',
       title: 'Đến số CCCD',
       field: 'Số CCCD',
       required: 'Vui lòng nhập số CCCD.',
@@ -82,7 +82,8 @@ export const transfer: typeof english = {
     steps: {
       hold: 'Medivi giữ khoản tiền cho số CCCD này.',
       claim: 'Người nhận xác thực CCCD trên Medivi và nhận tiền.',
-      refund: 'Sau 7 ngày chưa có người nhận, tiền được hoàn về ví của bạn.',
+      refund:
+        'Quá hạn nhận, tiền được hoàn về ví của bạn. Hạn nhận hiện ra sau khi chuyển.',
     },
     noLookup: 'Không tra được tên, nên hãy soát kỹ từng số.',
   },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import type { TokenStatus } from '@src/api/token-devices'
 import { Button } from '@src/components/button'
 import { Card } from '@src/components/card'
 import { OutcomeHeading } from '@src/components/money/outcome-heading'
@@ -14,14 +15,14 @@ import { TokenRestrictionNotice } from '@src/components/token/token-notices'
 
 interface EnrolmentDoneScreenProps {
   isPinChange: boolean
-  restrictedUntil: string | null | undefined
+  tokenStatus: TokenStatus | undefined
   biometry: BiometrySwitchProps
   onDone: () => void
 }
 
 export function EnrolmentDoneScreen({
   isPinChange,
-  restrictedUntil,
+  tokenStatus,
   biometry,
   onDone,
 }: EnrolmentDoneScreenProps) {
@@ -38,7 +39,7 @@ export function EnrolmentDoneScreen({
           </Text>
         </OutcomeHeading>
       </View>
-      <TokenRestrictionNotice restrictedUntil={restrictedUntil} />
+      <TokenRestrictionNotice tokenStatus={tokenStatus} />
       {biometry.type && (
         <Card hasRows>
           <BiometrySwitch {...biometry} />

@@ -1,13 +1,15 @@
 import MessageSquareLock from 'lucide-react-native/icons/message-square-lock'
 import { useTranslation } from 'react-i18next'
 
+import type { TokenStatus } from '@src/api/token-devices'
 import { Button } from '@src/components/button'
 import { ErrorMessage } from '@src/components/message'
-import { Notice } from '@src/components/notice'
 import { Screen } from '@src/components/screen'
 import { StepIntro } from '@src/components/token/step-intro'
+import { ResetWarningNotice } from '@src/components/token/token-notices'
 
 interface ResetIntroScreenProps {
+  tokenStatus: TokenStatus | undefined
   isSending: boolean
   errorMessage: string | undefined
   onSend: () => void
@@ -15,6 +17,7 @@ interface ResetIntroScreenProps {
 }
 
 export function ResetIntroScreen({
+  tokenStatus,
   isSending,
   errorMessage,
   onSend,
@@ -41,11 +44,7 @@ export function ResetIntroScreen({
         title={t('reset.title')}
         message={t('reset.message')}
       />
-      <Notice
-        fill="pending"
-        title={t('reset.warningTitle')}
-        message={t('reset.warning')}
-      />
+      <ResetWarningNotice tokenStatus={tokenStatus} />
     </Screen>
   )
 }

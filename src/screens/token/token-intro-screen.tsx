@@ -4,7 +4,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 import Zap from 'lucide-react-native/icons/zap'
 import { useTranslation } from 'react-i18next'
 
-import type { Schemas } from '@src/api/types'
+import type { TokenStatus } from '@src/api/token-devices'
 import { Button } from '@src/components/button'
 import { Card } from '@src/components/card'
 import { IconCircle } from '@src/components/icon'
@@ -16,7 +16,7 @@ import { DetailSkeleton } from '@src/components/skeleton'
 import { StepIntro } from '@src/components/token/step-intro'
 
 interface TokenIntroScreenProps {
-  device: QueryState<Schemas['TokenStatus']>
+  device: QueryState<TokenStatus>
   onStart: (mode: 'first' | 'move' | 'reset') => void
   onBack: () => void
 }

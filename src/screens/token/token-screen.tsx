@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round'
 import MessageSquareLock from 'lucide-react-native/icons/message-square-lock'
 import { useTranslation } from 'react-i18next'
 
+import type { TokenStatus } from '@src/api/token-devices'
 import { Card } from '@src/components/card'
 import { IconCircle } from '@src/components/icon'
 import { ListRow } from '@src/components/list-row'
@@ -20,7 +21,7 @@ import { TokenRestrictionNotice } from '@src/components/token/token-notices'
 
 interface TokenScreenProps {
   currentCode: TokenCodeCardProps
-  restrictedUntil: string | null | undefined
+  tokenStatus: TokenStatus | undefined
   biometry: BiometrySwitchProps & { wasInvalidated: boolean }
   errorMessage: string | undefined
   onChangePin: () => void
@@ -30,7 +31,7 @@ interface TokenScreenProps {
 
 export function TokenScreen({
   currentCode,
-  restrictedUntil,
+  tokenStatus,
   biometry,
   errorMessage,
   onChangePin,
@@ -40,7 +41,7 @@ export function TokenScreen({
   const { t } = useTranslation('token')
   return (
     <Screen title={t('title')} onBack={onBack}>
-      <TokenRestrictionNotice restrictedUntil={restrictedUntil} />
+      <TokenRestrictionNotice tokenStatus={tokenStatus} />
       {biometry.wasInvalidated && (
         <Notice fill="pending" message={t('biometry.invalidated')} />
       )}
