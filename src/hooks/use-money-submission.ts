@@ -32,6 +32,8 @@ interface MoneyRequest extends Omit<ConfirmationRequest, 'action'> {
   send: (request: SubmissionRequest) => Promise<Schemas['Transaction'] | null>
 }
 
+export type MoneySubmission = ReturnType<typeof useMoneySubmission>
+
 /** Confirms a money request with the token, sends it at most once and follows it to its result. */
 export function useMoneySubmission({ onDone }: { onDone?: () => void } = {}) {
   const { t } = useTranslation('pay')
