@@ -26,7 +26,12 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['app', 'dev', 'src', 'test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    moduleNameMapper: { '^@(src|dev|test)/(.*)$': '<rootDir>/$1/$2' },
+    moduleNameMapper: {
+      '^@(src|dev|test)/(.*)$': '<rootDir>/$1/$2',
+      // Metro bundles this source. In the CommonJS build, Babel cannot find the gestures' worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['<rootDir>/test/support/library-mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },

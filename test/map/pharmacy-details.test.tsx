@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildNearbyPharmacy, createNearbyHandlers } from '@dev/fake-api/nearby'
+import { buildQrHandler } from '@dev/fake-api/pay'
 import { fakeApi } from '@dev/fake-api/server'
 import { renderApp } from '@test/support/render'
 
@@ -36,6 +37,7 @@ test('copies the address', async () => {
 })
 
 test("Pay opens the payment with the pharmacy's code", async () => {
+  fakeApi.use(buildQrHandler())
   const { getPathname, getSearchParams } = await renderApp(URL)
 
   fireEvent.press(
