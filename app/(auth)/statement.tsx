@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 
 import type { StatementFilter } from '@src/api/transactions'
+import { useOpenTransaction } from '@src/hooks/use-open-transaction'
 import { useRefreshQueries } from '@src/hooks/use-query'
 import { useStatement, useStatementTotals } from '@src/hooks/use-transactions'
 import { StatementScreen } from '@src/screens/transactions/statement-screen'
@@ -14,7 +15,7 @@ export default function StatementRoute() {
       totals={useStatementTotals(filter)}
       filter={filter}
       onChangeFilter={setFilter}
-      onOpenTransaction={({ id }) => router.navigate(`/transactions/${id}`)}
+      onOpenTransaction={useOpenTransaction()}
       onBack={router.back}
     />
   )

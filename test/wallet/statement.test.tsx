@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import { buildTransaction } from '@dev/fake-api/core'
 import { http } from '@dev/fake-api/http'
@@ -6,7 +7,7 @@ import { fakeApi } from '@dev/fake-api/server'
 import { getPresetRange } from '@src/lib/date-ranges'
 import { renderApp } from '@test/support/render'
 
-import { serveTransactions } from './replies'
+import { serveTransaction, serveTransactions } from './replies'
 
 async function chooseOption(chipLabel: RegExp, option: string) {
   fireEvent.press(await screen.findByRole('button', { name: chipLabel }))
@@ -99,4 +100,19 @@ test('a filter without matches can be cleared', async () => {
   expect(
     await screen.findByRole('button', { name: 'Type: All types' }),
   ).toBeOnTheScreen()
+})
+
+test('a row that settled while its detail was open is current after going back', async () => {
+  serveTransactions([buildTransaction({ status: 'pending' })])
+  await renderApp('/statement')
+  const pendingRow = await screen.findByRole('button', { name: /Pending/ })
+  serveTransactions([buildTransaction()])
+  serveTransaction(buildTransaction())
+
+  await act(async () => fireEvent.press(pendingRow))
+  await act(async () => router.back())
+
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /Pending/ })).toBeNull(),
+  )
 })

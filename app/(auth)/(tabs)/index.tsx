@@ -2,6 +2,7 @@ import { router } from 'expo-router'
 
 import { useMoneyBlockedReason } from '@src/hooks/use-money-blocked-reason'
 import { useUnreadCount } from '@src/hooks/use-notifications'
+import { useOpenTransaction } from '@src/hooks/use-open-transaction'
 import { useRefreshQueries } from '@src/hooks/use-query'
 import { useRecentTransactions } from '@src/hooks/use-transactions'
 import { useWallet } from '@src/hooks/use-wallet'
@@ -26,7 +27,7 @@ export default function HomeRoute() {
       onTopUp={() => router.navigate('/top-up')}
       onContactSupport={() => router.navigate('/feedback')}
       onOpenStatement={() => router.navigate('/statement')}
-      onOpenTransaction={({ id }) => router.navigate(`/transactions/${id}`)}
+      onOpenTransaction={useOpenTransaction()}
     />
   )
 }
