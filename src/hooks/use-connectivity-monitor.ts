@@ -2,7 +2,11 @@ import { useEffect } from 'react'
 
 import { useAdapters } from '@src/adapters/context'
 import { api } from '@src/api/client'
-import { setOffline, useIsOffline } from '@src/state/connectivity-store'
+import {
+  setOffline,
+  useConnectivityStore,
+  useIsOffline,
+} from '@src/state/connectivity-store'
 
 export const PROBE_INTERVAL_MS = 5_000
 
@@ -18,9 +22,11 @@ export function useConnectivityMonitor(): void {
 
   useEffect(
     () =>
-      network.subscribe(isConnected =>
-        isConnected ? probeServer() : setOffline(true),
-      ),
+      network.subscribe(isConnected => {
+        if (!isConnected) setOffline(true)
+        // Android also reports each change of signal strength or bandwidth.
+        else if (useConnectivityStore.getState().isOffline) probeServer()
+      }),
     [network],
   )
 

@@ -96,6 +96,17 @@ describe('offline mode', () => {
     expect(screen.getByRole('button', { name: 'Pay QR' })).toBeDisabled()
   })
 
+  test('a network event while online sends no probe', async () => {
+    const { adapters } = await renderLoadedHome()
+    const handleProbe = jest.fn(dropConnection)
+    fakeApi.use(http.get('/health', handleProbe))
+
+    act(() => adapters.network.setConnected(true))
+    await act(() => jest.advanceTimersByTimeAsync(1_000))
+
+    expect(handleProbe).not.toHaveBeenCalled()
+  })
+
   test('ends by itself when the server answers again', async () => {
     const { adapters } = await renderLoadedHome()
     fakeApi.use(http.untyped.all('*', dropConnection))
