@@ -107,11 +107,7 @@ export function useTokenConfirmation() {
     try {
       await current.request.action(getConfirmation)
       setPrompt(undefined)
-      await storage.saveCredential({
-        deviceId,
-        secret,
-        lastSpentStep: usedStep,
-      })
+      if (usedStep !== undefined) await storage.saveSpentStep(usedStep)
     } catch (failure) {
       if (!isApiError(failure, 'totp_code_spent'))
         return handleFailure(current, failure)

@@ -19,6 +19,8 @@ export function useTokenStorage() {
 
   return useMemo(() => {
     const credentialKey = `token-credential.${userId}`
+    // iOS deletes an item before it rewrites it, so what each payment changes is kept apart from the secret.
+    const spentStepKey = `token-spent-step.${userId}`
     const pinKey = `token-pin.${userId}`
     // Records the user's choice, which outlives a `pinKey` that the system has invalidated.
     const hasPinKey = `token-has-pin.${userId}`
@@ -33,10 +35,20 @@ export function useTokenStorage() {
     return {
       async loadCredential(): Promise<TokenCredential | null> {
         const json = await keychain.get(credentialKey)
-        return json ? (JSON.parse(json) as TokenCredential) : null
+        if (!json) return null
+        const credential = JSON.parse(json) as TokenCredential
+        const spentStep = await keychain.get(spentStepKey)
+        return spentStep
+          ? { ...credential, lastSpentStep: Number(spentStep) }
+          : credential
       },
-      saveCredential: (credential: TokenCredential) =>
-        keychain.set(credentialKey, JSON.stringify(credential)),
+      async saveCredential(credential: TokenCredential) {
+        await keychain.set(credentialKey, JSON.stringify(credential))
+        await keychain.remove(spentStepKey)
+      },
+      /** Never rejects: a locked iPhone refuses the write, and the server then reports the step as spent. */
+      saveSpentStep: (step: number) =>
+        keychain.set(spentStepKey, String(step)).catch(() => undefined),
       removeCredential: () => keychain.remove(credentialKey),
 
       hasPin,

@@ -119,6 +119,19 @@ describe('PIN', () => {
 })
 
 describe('time steps', () => {
+  test('a payment does not rewrite the token secret', async () => {
+    scriptPayments(replyWithTransaction())
+    const { adapters } = await scanFromHome()
+    adapters.keychain.set.mockClear()
+
+    await confirmPayment()
+
+    await screen.findByText('Payment successful')
+    expect(adapters.keychain.set.mock.calls.map(([key]) => key)).toEqual([
+      `token-spent-step.${TEST_SESSION.userId}`,
+    ])
+  })
+
   test("a second payment in one step uses the next step's code", async () => {
     const requests = scriptPayments(replyWithTransaction())
     await scanFromHome()
