@@ -25,3 +25,20 @@ export async function markNotificationsReadThrough(
 ): Promise<void> {
   await api.post('/notifications/read', { body: { throughId: id, category } })
 }
+
+/** Marks the user's own recent notifications of a transaction as read; a pharmacy's stay unread. */
+export async function markTransactionNotificationsRead(
+  transactionId: string,
+): Promise<void> {
+  const { items } = await fetchNotifications()
+  await Promise.all(
+    items
+      .filter(
+        item =>
+          item.transactionId === transactionId &&
+          !item.pharmacyId &&
+          !item.read,
+      )
+      .map(item => markNotificationRead(item.id)),
+  )
+}

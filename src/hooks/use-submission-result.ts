@@ -6,9 +6,9 @@ import { useAdapters } from '@src/adapters/context'
 import { resolveIdempotencyKey } from '@src/api/payments'
 import { getTransaction } from '@src/api/transactions'
 import type { Schemas } from '@src/api/types'
+import { useMarkResultRead } from '@src/hooks/use-notifications'
 import { useQuery, useRefreshQueries } from '@src/hooks/use-query'
 import { useShareReceipt } from '@src/hooks/use-share-receipt'
-
 import type { ResultScreenProps } from '@src/screens/money/result-screen'
 import { useSessionStore } from '@src/state/session-store'
 import {
@@ -81,6 +81,7 @@ export function useSubmissionResult(
   )
   const status = transaction?.status ?? (resolution ? 'cancelled' : undefined)
   const isChecking = submission !== undefined && status === undefined
+  useMarkResultRead(transaction)
 
   const handleOutcome = useEffectEvent(
     (knownStatus: keyof typeof HAPTIC_TYPES) => {
