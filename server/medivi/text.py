@@ -2,17 +2,25 @@
 
 import re
 import unicodedata
+from itertools import pairwise
 
 _NUMBER_SEPARATORS = re.compile(r"[\s.\-‐-―−()]")
 _ASCII_LETTERS = str.maketrans("đĐ", "dD")
+
+
+def _is_visible(character: str, next_character: str) -> bool:
+    if character == "\N{ZERO WIDTH JOINER}":
+        # Before a symbol it joins two emoji into one.
+        return unicodedata.category(next_character) == "So"
+    return character.isspace() or unicodedata.category(character) not in ("Cc", "Cf")
 
 
 def _remove_invisible_characters(text: str) -> str:
     """Drop control and format characters, such as the direction marks that contact apps copy."""
     return "".join(
         character
-        for character in text
-        if character.isspace() or unicodedata.category(character) not in ("Cc", "Cf")
+        for character, next_character in pairwise(f"{text} ")
+        if _is_visible(character, next_character)
     )
 
 
@@ -48,5 +56,7 @@ def mask_phone(phone: str) -> str:
 
 def mask_name(full_name: str) -> str:
     """Keep the given name, which comes last: `Nguyễn Thị Hường` becomes `NG*** HƯỜNG`."""
-    first_word, *other_words = full_name.upper().split()
+    words = full_name.upper().split()
+    # A decoration, such as an emoji, identifies nobody.
+    first_word, *other_words = [word for word in words if any(map(str.isalpha, word))] or words
     return " ".join([f"{first_word[:2]}***", *other_words[-1:]])
