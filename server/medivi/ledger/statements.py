@@ -1,6 +1,6 @@
 """Reads statements, their totals and single transactions."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from typing import Any
@@ -47,6 +47,9 @@ _SELECT_ROWS = select(
     _rows.c.balance_after,
     _rows.c.created_at.label("listed_at"),
 ).join_from(_rows, _transactions, _rows.c.transaction_id == _transactions.c.id)
+
+_NEWEST_FIRST = (_rows.c.day.desc(), _rows.c.id.desc())
+_STREAM_BATCH_SIZE = 2000
 
 _SELECT_ACCOUNT_ROW = _SELECT_ROWS.where(
     _rows.c.transaction_id == bindparam("transaction_id"),
@@ -101,6 +104,19 @@ def _build_conditions(table: Table, filters: StatementFilter) -> list[ColumnElem
     return conditions
 
 
+def iterate_statement(
+    context: Context, filters: StatementFilter, column_names: Sequence[str]
+) -> Iterable[Sequence[Any]]:
+    """Stream the named columns of `_SELECT_ROWS`, newest first, from one snapshot."""
+    columns = [_SELECT_ROWS.selected_columns[name] for name in column_names]
+    return context.session.execute(
+        _SELECT_ROWS.with_only_columns(*columns)
+        .where(*_build_conditions(_rows, filters))
+        .order_by(*_NEWEST_FIRST)
+        .execution_options(yield_per=_STREAM_BATCH_SIZE)
+    )
+
+
 def list_statement(
     context: Context, filters: StatementFilter, cursor: str | None, limit: int
 ) -> TransactionPage:
@@ -109,9 +125,7 @@ def list_statement(
         day_ordinal, row_id = map(int, cursor.split("-"))
         conditions.append(tuple_(_rows.c.day, _rows.c.id) < (date.fromordinal(day_ordinal), row_id))
     rows = context.session.execute(
-        _SELECT_ROWS.where(*conditions)
-        .order_by(_rows.c.day.desc(), _rows.c.id.desc())
-        .limit(limit + 1)
+        _SELECT_ROWS.where(*conditions).order_by(*_NEWEST_FIRST).limit(limit + 1)
     ).all()
     page = build_page(rows, limit, lambda row: f"{row.day.toordinal()}-{row.row_id}")
     return TransactionPage(

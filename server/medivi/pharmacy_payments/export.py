@@ -8,12 +8,22 @@ from medivi.clock import VIETNAM_TIME_ZONE
 from medivi.context import Context
 from medivi.errors import ApiError
 from medivi.ledger.enums import SourceType, TransactionStatus
+from medivi.ledger.statements import iterate_statement
 from medivi.localization import Language, LocalizedText
 from medivi.pharmacies.models import Pharmacy
-from medivi.pharmacy_payments.schemas import PaymentFilter, PharmacyPayment
-from medivi.pharmacy_payments.service import get_totals, list_payments
+from medivi.pharmacy_payments.schemas import PaymentFilter
+from medivi.pharmacy_payments.service import build_statement_filter, get_totals
 
-_BATCH_SIZE = 2000
+_COLUMN_NAMES = (
+    "listed_at",
+    "reference",
+    "source",
+    "source_name",
+    "source_detail",
+    "note",
+    "status",
+    "amount",
+)
 _FORMULA_PREFIXES = tuple("=+-@＝＋－＠")
 
 _HEADINGS = (
@@ -56,28 +66,23 @@ def _escape_formula(text: str) -> str:
     )
 
 
-def _build_row(payment: PharmacyPayment, language: Language) -> list[str | int]:
-    return [
-        f"{payment.created_at.astimezone(VIETNAM_TIME_ZONE):%Y-%m-%d %H:%M:%S}",
-        payment.reference,
-        _SOURCE_NAMES[payment.source].render(language),
-        _escape_formula(" ".join(filter(None, [payment.payer_name, payment.payer_detail]))),
-        _escape_formula(payment.note),
-        _STATUS_NAMES[payment.status].render(language),
-        payment.amount,
-        payment.amount if payment.status is TransactionStatus.SUCCESS else 0,
-    ]
-
-
-def _iterate_payments(
-    context: Context, pharmacy: Pharmacy, filters: PaymentFilter
-) -> Iterator[PharmacyPayment]:
-    cursor = None
-    while True:
-        page = list_payments(context, pharmacy, filters, cursor, _BATCH_SIZE)
-        yield from page.items
-        if (cursor := page.next_cursor) is None:
-            return
+def _iterate_rows(
+    context: Context, pharmacy: Pharmacy, filters: PaymentFilter, language: Language
+) -> Iterator[list[str | int]]:
+    source_names = {source: name.render(language) for source, name in _SOURCE_NAMES.items()}
+    status_names = {status: name.render(language) for status, name in _STATUS_NAMES.items()}
+    payments = iterate_statement(context, build_statement_filter(pharmacy, filters), _COLUMN_NAMES)
+    for listed_at, reference, source, payer_name, payer_detail, note, status, amount in payments:
+        yield [
+            f"{listed_at.astimezone(VIETNAM_TIME_ZONE):%Y-%m-%d %H:%M:%S}",
+            reference,
+            source_names[source],
+            _escape_formula(" ".join(filter(None, [payer_name, payer_detail]))),
+            _escape_formula(note),
+            status_names[status],
+            amount,
+            amount if status is TransactionStatus.SUCCESS else 0,
+        ]
 
 
 def export_payments(
@@ -90,8 +95,6 @@ def export_payments(
     output = StringIO()
     writer = csv.writer(output)
     writer.writerow(heading.render(language) for heading in _HEADINGS)
-    writer.writerows(
-        _build_row(payment, language) for payment in _iterate_payments(context, pharmacy, filters)
-    )
+    writer.writerows(_iterate_rows(context, pharmacy, filters, language))
     # Without the byte order mark, Excel decodes the file in the system's legacy code page.
     return output.getvalue().encode("utf-8-sig")

@@ -35,7 +35,7 @@ _SEGMENT_SOURCES = {
 }
 
 
-def _build_statement_filter(pharmacy: Pharmacy, filters: PaymentFilter) -> StatementFilter:
+def build_statement_filter(pharmacy: Pharmacy, filters: PaymentFilter) -> StatementFilter:
     return StatementFilter(
         pharmacy.account_id,
         filters.start_date,
@@ -56,7 +56,7 @@ def _build_payment(transaction: TransactionResponse) -> PharmacyPayment:
 def list_payments(
     context: Context, pharmacy: Pharmacy, filters: PaymentFilter, cursor: str | None, limit: int
 ) -> PharmacyPaymentPage:
-    page = list_statement(context, _build_statement_filter(pharmacy, filters), cursor, limit)
+    page = list_statement(context, build_statement_filter(pharmacy, filters), cursor, limit)
     return PharmacyPaymentPage(
         items=[_build_payment(transaction) for transaction in page.items],
         next_cursor=page.next_cursor,
@@ -71,7 +71,7 @@ def get_payment(context: Context, pharmacy: Pharmacy, transaction_id: UUID) -> P
 
 
 def get_totals(context: Context, pharmacy: Pharmacy, filters: PaymentFilter) -> PaymentTotals:
-    totals = get_statement_totals(context, _build_statement_filter(pharmacy, filters))
+    totals = get_statement_totals(context, build_statement_filter(pharmacy, filters))
     return PaymentTotals(amount=totals.money_in, count=totals.credit_count)
 
 

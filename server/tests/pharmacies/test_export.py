@@ -2,8 +2,8 @@ import codecs
 
 import pytest
 
+from medivi.ledger import statements
 from medivi.pharmacies.settings import PharmacySettings
-from medivi.pharmacy_payments import export
 
 
 def test_export_is_utf8_with_a_byte_order_mark_in_the_requests_language(
@@ -51,7 +51,7 @@ def test_payer_name_stays_text(server, owner, pharmacy):
 
 
 def test_export_spans_batches(owner, customer, pharmacy, monkeypatch):
-    monkeypatch.setattr(export, "_BATCH_SIZE", 2)
+    monkeypatch.setattr(statements, "_STREAM_BATCH_SIZE", 2)
     for amount in (1_000, 2_000, 3_000):
         customer.pay(pharmacy, amount)
 
