@@ -25,7 +25,7 @@ def _connect_to_server(database_url: str) -> psycopg.Connection:
         ) from None
 
 
-def prepare_database(database_url: str, *, reset: bool) -> None:
+def prepare_database(database_url: str, *, reset: bool, revision: str = "head") -> None:
     """Create the database if it is missing, after dropping it if `reset`, and migrate it."""
     name = str(make_url(database_url).database)
     identifier = sql.Identifier(name)
@@ -38,4 +38,4 @@ def prepare_database(database_url: str, *, reset: bool) -> None:
     config = Config(
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
     )
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)

@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import Select, Uuid, bindparam, func, select, union_all
+from sqlalchemy.dialects.postgresql import insert
 
 from medivi.context import Context
 from medivi.errors import NotFoundError
 from medivi.ledger.enums import TransactionType
 from medivi.ledger.models import Transaction
-from medivi.notifications.models import Notification, NotificationCategory
+from medivi.notifications.models import Notification, NotificationCategory, ReadMark
 from medivi.notifications.schemas import NotificationPage, NotificationQuery, NotificationResponse
 from medivi.pagination import fetch_page
 
@@ -17,13 +18,33 @@ from medivi.pagination import fetch_page
 MAX_UNREAD_COUNT = 100
 
 
-def _build_conditions(
-    user_id: UUID, category: NotificationCategory | None
-) -> list[ColumnElement[bool]]:
-    conditions = [Notification.user_id == user_id]
-    if category is not None:
-        conditions.append(Notification.category == category)
-    return conditions
+def _build_unread_query(category: NotificationCategory) -> Select[int]:
+    """Read one index range, which starts at the mark however many notifications precede it."""
+    user_id = bindparam("user_id", type_=Uuid)
+    read_through = select(ReadMark.sequence_number).where(
+        ReadMark.user_id == user_id, ReadMark.category == category
+    )
+    return (
+        select(Notification.sequence_number)
+        .where(
+            Notification.user_id == user_id,
+            Notification.category == category,
+            Notification.sequence_number > func.coalesce(read_through.scalar_subquery(), 0),
+            ~Notification.read,
+        )
+        .order_by(Notification.sequence_number)
+        .limit(MAX_UNREAD_COUNT)
+    )
+
+
+_COUNT_UNREAD = select(func.least(func.count(), MAX_UNREAD_COUNT)).select_from(
+    union_all(*map(_build_unread_query, NotificationCategory)).subquery()
+)
+
+
+def _get_read_marks(context: Context, user_id: UUID) -> dict[NotificationCategory, int]:
+    marks = context.session.scalars(select(ReadMark).where(ReadMark.user_id == user_id))
+    return {mark.category: mark.sequence_number for mark in marks}
 
 
 def _get_notification(context: Context, user_id: UUID, notification_id: UUID) -> Notification:
@@ -44,22 +65,24 @@ def _get_transaction_types(
 
 
 def list_inbox(context: Context, user_id: UUID, query: NotificationQuery) -> NotificationPage:
-    statement = select(Notification).where(*_build_conditions(user_id, query.category))
+    statement = select(Notification).where(Notification.user_id == user_id)
+    if query.category is not None:
+        statement = statement.where(Notification.category == query.category)
     page = fetch_page(context.session, statement, Notification.sequence_number, query)
     transaction_types = _get_transaction_types(context, page.items)
-    items = [NotificationResponse.model_validate(notification) for notification in page.items]
-    for item in items:
-        item.transaction_type = transaction_types.get(item.transaction_id)
+    read_marks = _get_read_marks(context, user_id)
+    items = []
+    for notification in page.items:
+        item = NotificationResponse.model_validate(notification)
+        item.transaction_type = transaction_types.get(notification.transaction_id)
+        item.read |= notification.sequence_number <= read_marks.get(notification.category, 0)
+        items.append(item)
     return NotificationPage(items=items, next_cursor=page.next_cursor)
 
 
 def count_unread(context: Context, user_id: UUID) -> int:
-    unread = (
-        select(Notification.user_id)
-        .where(Notification.user_id == user_id, ~Notification.read)
-        .limit(MAX_UNREAD_COUNT)
-    )
-    return context.session.scalars(select(func.count()).select_from(unread.subquery())).one()
+    unread_count: int = context.session.scalars(_COUNT_UNREAD, {"user_id": user_id}).one()
+    return unread_count
 
 
 def mark_read(context: Context, user_id: UUID, notification_id: UUID) -> None:
@@ -69,13 +92,17 @@ def mark_read(context: Context, user_id: UUID, notification_id: UUID) -> None:
 def mark_read_through(
     context: Context, user_id: UUID, through_id: UUID, category: NotificationCategory | None
 ) -> None:
-    newest = _get_notification(context, user_id, through_id)
+    """Move the marks forward. Updating each row would take seconds at a busy pharmacy."""
+    sequence_number = _get_notification(context, user_id, through_id).sequence_number
+    marks = [
+        {"user_id": user_id, "category": marked_category, "sequence_number": sequence_number}
+        for marked_category in ([category] if category else NotificationCategory)
+    ]
     context.session.execute(
-        update(Notification)
-        .where(
-            *_build_conditions(user_id, category),
-            ~Notification.read,
-            Notification.sequence_number <= newest.sequence_number,
+        insert(ReadMark)
+        .values(marks)
+        .on_conflict_do_update(
+            index_elements=["user_id", "category"],
+            set_={"sequence_number": func.greatest(ReadMark.sequence_number, sequence_number)},
         )
-        .values(read=True)
     )

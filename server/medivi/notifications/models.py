@@ -25,5 +25,16 @@ class Notification(Base):
     transaction_id: Mapped[UUID | None]
     # Set when the user is notified as a staff member of this pharmacy.
     pharmacy_id: Mapped[UUID | None]
+    # Set by a tap. A `ReadMark` also makes a notification read.
     read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
+
+
+class ReadMark(Base):
+    """The user has read the category's notifications up to and including `sequence_number`."""
+
+    __tablename__ = "notification_read_marks"
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
+    sequence_number: Mapped[int]

@@ -94,6 +94,35 @@ def test_marking_a_category_as_read_spares_the_others(reader):
     assert list_unread_titles(reader) == ["1"]
 
 
+def test_count_is_of_the_notifications_after_the_last_mark_all(reader):
+    notify(reader, WALLET, SYSTEM)
+    reader.post("/notifications/read", {"throughId": list_notifications(reader)[0]["id"]})
+
+    notify(reader, SYSTEM)
+
+    assert get_unread_count(reader) == 1
+
+
+def test_delayed_mark_all_makes_nothing_unread_again(reader):
+    notify(reader, WALLET, WALLET)
+    newer, older = list_notifications(reader)
+    reader.post("/notifications/read", {"throughId": newer["id"]})
+
+    reader.post("/notifications/read", {"throughId": older["id"]})
+
+    assert list_unread_titles(reader) == []
+
+
+def test_marking_all_as_read_spares_other_users(server, reader):
+    other_customer = server.create_customer()
+    notify(other_customer, WALLET)
+    notify(reader, WALLET)
+
+    reader.post("/notifications/read", {"throughId": list_notifications(reader)[0]["id"]})
+
+    assert (list_unread_titles(other_customer), get_unread_count(other_customer)) == (["0"], 1)
+
+
 def test_another_user_cannot_see_or_mark_a_notification(server, reader):
     notify(reader, WALLET)
     notification_id = list_notifications(reader)[0]["id"]
