@@ -19,6 +19,13 @@ class Reply(NamedTuple):
         return json.loads(self.content) if self.content else None
 
 
+class EncodedBody(NamedTuple):
+    """A request body that is sent as it is, not as JSON."""
+
+    content_type: str
+    content: bytes
+
+
 class ApiClient:
     """One keep-alive connection; not shared between threads."""
 
@@ -33,7 +40,10 @@ class ApiClient:
     ) -> Reply:
         """Raise `OSError` if no complete response arrives."""
         headers = {"Authorization": f"Bearer {token}", "Idempotency-Key": str(key or uuid4())}
-        content = None if body is None else json.dumps(body).encode()
+        if isinstance(body, EncodedBody):
+            headers["Content-Type"], content = body
+        else:
+            content = b"" if body is None else json.dumps(body).encode()
         try:
             self._connection.request(method, path, content, headers)
             response = self._connection.getresponse()

@@ -48,6 +48,20 @@ class CardHolder:
     card_account_id: int
     chip: SimulatedCard
 
+    def build_tap_request(self, tap_operation: str) -> dict[str, str]:
+        return {
+            "uid": self.chip.uid.hex(),
+            "operation": tap_operation,
+            "cardResponse": self.chip.transceive(FIRST_AUTHENTICATION_FRAME).hex(),
+        }
+
+    def authenticate_card(self, client: ApiClient, tap_operation: str) -> dict[str, str]:
+        """Start a tap, and return the proof that the operation's request carries."""
+        body = self.build_tap_request(tap_operation)
+        challenge = client.call("POST", "/health-card/taps", self.session_token, body).parse_json()
+        proof = self.chip.transceive(bytes.fromhex(challenge["command"]))
+        return {"id": challenge["id"], "cardResponse": proof.hex()}
+
 
 def issue_linked_card(context: Context, customer: Customer, session_token: str) -> CardHolder:
     card, chip = issue_simulated_card(context, "Nguyễn Văn An", customer.user.phone)
@@ -79,7 +93,7 @@ class Operation:
         if self.kind in _TAP_OPERATIONS:
             tap_operation, path = _TAP_OPERATIONS[self.kind]
             card_fields = {"cardNo": self.payer.card_no, "cardPassword": CARD_PASSWORD}
-            tap = self._authenticate_card(client, tap_operation)
+            tap = self.payer.authenticate_card(client, tap_operation)
             return path, body | bank_account | card_fields | {"tap": tap}
         destinations = {
             OperationKind.WALLET_TRANSFER: {
@@ -98,15 +112,3 @@ class Operation:
             },
         }
         return "/transfers", body | {"destination": destinations[self.kind]}
-
-    def _authenticate_card(self, client: ApiClient, tap_operation: str) -> dict[str, str]:
-        chip = self.payer.chip
-        body = {
-            "uid": chip.uid.hex(),
-            "operation": tap_operation,
-            "cardResponse": chip.transceive(FIRST_AUTHENTICATION_FRAME).hex(),
-        }
-        reply = client.call("POST", "/health-card/taps", self.payer.session_token, body)
-        challenge = reply.parse_json()
-        proof = chip.transceive(bytes.fromhex(challenge["command"]))
-        return {"id": challenge["id"], "cardResponse": proof.hex()}

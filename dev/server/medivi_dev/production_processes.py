@@ -6,7 +6,7 @@ import subprocess
 import sys
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from typing import Any
 
 from medivi_dev.api_client import ApiClient
@@ -42,7 +42,8 @@ def _wait_until_healthy(port: int) -> None:
     deadline = time.monotonic() + _STARTUP_TIMEOUT_SECONDS
     while time.monotonic() < deadline:
         try:
-            ApiClient(port).call("GET", "/health")
+            with closing(ApiClient(port)) as client:
+                client.call("GET", "/health")
         except OSError:
             time.sleep(0.2)
         else:
@@ -52,7 +53,9 @@ def _wait_until_healthy(port: int) -> None:
 
 @contextmanager
 def run_gunicorn(port: int, setting_values: dict[str, Any]) -> Iterator[subprocess.Popen[bytes]]:
-    process = start_process(["gunicorn", "--bind", f"{LOOPBACK_ADDRESS}:{port}"], setting_values)
+    # A benchmark leaves one server's connection idle while it times the other server.
+    options = ["--bind", f"{LOOPBACK_ADDRESS}:{port}", "--keep-alive", "600"]
+    process = start_process(["gunicorn", *options], setting_values)
     try:
         _wait_until_healthy(port)
         yield process
