@@ -34,7 +34,7 @@ export function AmountRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <View className="flex-row gap-2">
           <Text weight="medium" numberOfLines={2} className="flex-1">
             {title}

@@ -3,7 +3,7 @@ import type { common as english } from '../en/common'
 export const common: typeof english = {
   back: 'Quay lại',
   cancel: 'Hủy',
-  change: 'Đổi',
+  change: 'Thay đổi',
   clear: 'Xóa',
   close: 'Đóng',
   continue: 'Tiếp tục',

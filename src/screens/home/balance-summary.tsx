@@ -48,7 +48,10 @@ export function BalanceSummary({
         )}
       </View>
       {/* Taps pass through to the two 44-point targets that this row overlaps. */}
-      <View style={{ pointerEvents: 'none' }}>
+      <View
+        className="min-h-[52px] justify-center"
+        style={{ pointerEvents: 'none' }}
+      >
         <Balance wallet={wallet} isBalanceHidden={isBalanceHidden} />
       </View>
       <Pressable

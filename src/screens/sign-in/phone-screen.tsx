@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button, LinkButton } from '@src/components/button'
-import { LogoMark } from '@src/components/logo-mark'
 import { Notice } from '@src/components/notice'
 import { Screen } from '@src/components/screen'
+import { SignInIllustration } from '@src/components/sign-in-illustration'
 import { Text } from '@src/components/text'
 import { TextField } from '@src/components/text-field'
 import { type Language, LANGUAGE_NAMES } from '@src/i18n/language'
@@ -54,9 +54,7 @@ export function PhoneScreen({
         </>
       }
     >
-      {/* Spacers shrink to nothing when the keyboard opens, which keeps the field in view. */}
-      <View className="-mb-4 max-h-8 grow" />
-      <LogoMark size={56} />
+      <SignInIllustration />
       <View className="gap-2 py-2">
         <Text role="heading" variant="display">
           {t('title')}
