@@ -1,6 +1,6 @@
 import { createCustomer } from '@test/e2e/support/backend'
-import { API_URL } from '@test/e2e/support/stack'
 
+import { matchApiPath } from './api-routes'
 import { expect, test } from './fixtures'
 
 test('guides', async ({ app, page, t, capture }) => {
@@ -22,7 +22,7 @@ test('guides', async ({ app, page, t, capture }) => {
 })
 
 test('news', async ({ app, page, t, capture }) => {
-  const newsUrl = new RegExp(`:${new URL(API_URL).port}/news`)
+  const newsUrl = matchApiPath('/news')
   await page.route(newsUrl, () => {})
   await app.signIn(await createCustomer(), '/news')
   await page.getByRole('progressbar').waitFor()
@@ -70,4 +70,10 @@ test('about', async ({ app, t, capture }) => {
   await app.signIn(await createCustomer(), '/about')
   await expect(app.getText(t('content:about.tagline'))).toBeVisible()
   await capture('about', { isMain: true })
+})
+
+test('removed article', async ({ app, t, capture }) => {
+  await app.signIn(await createCustomer(), '/guides/removed')
+  await expect(app.getText(t('content:article.missingTitle'))).toBeVisible()
+  await capture('guide-missing')
 })

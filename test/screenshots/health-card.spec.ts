@@ -5,6 +5,7 @@ import {
   getSeededCustomer,
   runOperatorSql,
 } from '@test/e2e/support/backend'
+import { PAY_PATH } from '@test/e2e/support/card-gateway'
 import {
   createCardholder,
   issueCard,
@@ -130,6 +131,7 @@ test('load and move to the wallet', async ({ app, page, t, capture }) => {
   await app.tap(t('common:done'))
 
   await app.tap(t('healthCard:actions.toWallet'))
+  await capture('to-wallet-amount', { isMain: true })
   await app.typeDigits('50000')
   await app.tap(t('pay:amount.review'))
   await capture('to-wallet-review')
@@ -174,10 +176,31 @@ test('withdrawal', async ({ app, page, t, capture }) => {
   await capture('withdraw-result')
 })
 
+test('payment', async ({ app, page, t, capture }) => {
+  const { customer, card } = await createCardholder(640_000)
+  await app.signIn(customer, PAY_PATH)
+  await hideReaderPanel(page)
+  await app.tap(t('pay:review.changeSource'))
+  await capture('pay-sources')
+  await page.getByRole('radio', { name: t('healthCard:title') }).click()
+  await capture('pay-review')
+  await app.tap(/186[.,]000/)
+  await app.typePin()
+  await page.route('**/taps', route => route.abort(), { times: 1 })
+  await presentCard(page, card.cardNo)
+  await app.getText(t('healthCard:tap.unreachable.title')).waitFor()
+  await capture('tap-unreachable')
+  await app.tap(t('healthCard:tap.retry'))
+  await presentCard(page, card.cardNo)
+  await expect(app.getText(t('pay:result.success.payment'))).toBeVisible()
+  await capture('pay-result')
+})
+
 test('password change', async ({ app, page, t, capture }) => {
   const { customer, card } = await createCardholder()
   await app.signIn(customer, '/card')
   await app.tap(t('healthCard:actions.changePassword'))
+  await capture('change-password')
   await app.typeDigits(card.password + card.password)
   await capture('change-password-unchanged')
   await app.typeDigits(NEW_PASSWORD + NEW_PASSWORD)

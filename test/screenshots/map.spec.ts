@@ -1,5 +1,6 @@
 import { createCustomer } from '@test/e2e/support/backend'
 
+import { replyWithServerError } from './api-routes'
 import { expect, test } from './fixtures'
 
 const SEARCH_URL = /\/pharmacies\?/
@@ -67,12 +68,7 @@ test('loading and error', async ({ app, page, t, capture }) => {
   await expect(app.getText(t('map:results.title', { radius: 3 }))).toBeVisible()
   await capture('loading')
 
-  await page.route(SEARCH_URL, route =>
-    route.fulfill({
-      status: 500,
-      json: { code: 'internal_error', message: t('system:errors.unexpected') },
-    }),
-  )
+  await replyWithServerError(page, SEARCH_URL, t('system:errors.unexpected'))
   await app.tap('5 km')
   await expect(app.getButton(t('common:retry'))).toBeVisible()
   await capture('error')

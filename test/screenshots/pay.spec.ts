@@ -54,6 +54,7 @@ test('scanner', async ({ app, page, t, capture }) => {
   await capture('scan-suspended')
 
   await app.tap(t('pay:scan.enterCode'))
+  await capture('code')
   await page
     .getByLabel(t('pay:scan.codeLabel'), { exact: true })
     .fill('12345678')
@@ -167,3 +168,37 @@ for (const overrides of [
     await capture(overrides.status)
   })
 }
+
+test('slow lookup', async ({ app, page, t, capture }) => {
+  await page.route('**/qr/resolve', () => {})
+  await openScanner(app)
+  await app.scanCode(FIXED_AMOUNT_CODE)
+  await expect(app.getText(t('pay:scan.reading'))).toBeVisible()
+  await capture('scan-reading')
+
+  await page.goto('/pay?pharmacyCode=10000008')
+  await page.getByRole('progressbar').last().waitFor()
+  await capture('link-loading')
+})
+
+test('restart while sending', async ({ app, page, t, capture }) => {
+  await openScanner(app)
+  await page.route(PAYMENTS_URL, route => route.fetch())
+  await submitPayment(app)
+  await expect(page.getByLabel(t('token:keypad.checking'))).toBeVisible()
+  await capture('pin-sending')
+
+  await page.goto('/')
+  await app.getButton(t('transactions:detail.shareReceipt')).waitFor()
+  await capture('success-after-restart')
+})
+
+test('shared receipt', async ({ app, t, capture }) => {
+  await openScanner(app)
+  await submitPayment(app)
+  await app.getText(t('pay:result.success.payment')).waitFor()
+  await app.setDevice({ showsTools: true })
+  await app.tap(t('transactions:detail.shareReceipt'))
+  await expect(app.getText(new RegExp(t('pay:result.receipt')))).toBeVisible()
+  await capture('receipt-text')
+})

@@ -121,6 +121,28 @@ test('staff', async ({ app, page, t, capture }) => {
   await capture('staff')
   await app.tap(new RegExp(`^${t('pharmacy:staff.remove')} 0`))
   await capture('staff-remove')
+
+  await app.signIn(accountant, `/pharmacy-staff/${pharmacy.id}/staff`)
+  await expect(app.getText(t('pharmacy:staff.ownerOnly'))).toBeVisible()
+  await capture('staff-as-accountant')
+})
+
+test('section editors', async ({ app, t, capture }) => {
+  const { owner, pharmacy } = await createApprovedPharmacy()
+  for (const section of ['location', 'receivingAccount', 'documents']) {
+    await app.signIn(
+      owner,
+      `/pharmacy-staff/${pharmacy.id}/edit?section=${section}`,
+    )
+    await expect(app.getButton(t('pharmacy:profile.submit'))).toBeVisible()
+    await capture(`edit-${section}`)
+  }
+})
+
+test('no pharmacy', async ({ app, t, capture }) => {
+  await app.signIn(await createCustomer(), '/pharmacy')
+  await expect(app.getText(t('pharmacy:branches.emptyTitle'))).toBeVisible()
+  await capture('no-pharmacy')
 })
 
 test('complaint', async ({ app, page, t, capture }) => {

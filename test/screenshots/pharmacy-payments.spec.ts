@@ -4,6 +4,7 @@ import {
   payPharmacy,
 } from '@test/e2e/support/pharmacies'
 
+import { replyWithServerError } from './api-routes'
 import { expect, test } from './fixtures'
 
 const SEEDED_OWNER_PHONE = '+84903111222'
@@ -61,6 +62,10 @@ test('a payment arrives', async ({ app, page, t, capture }) => {
   await app.signIn(owner, '/pharmacy')
   await expect(app.getText(t('pharmacy:payments.live'))).toBeVisible()
   await capture('empty')
+  await app.tap(new RegExp(`^${t('pharmacy:payouts.next')}`))
+  await expect(app.getText(t('pharmacy:payouts.emptyTitle'))).toBeVisible()
+  await capture('payouts-empty')
+  await app.tap(t('back'))
 
   const payment = await payPharmacy(pharmacy, 186_000, {
     note: 'Đơn thuốc 1042',
@@ -105,6 +110,10 @@ test('request a payment', async ({ app, page, t, capture }) => {
   await app.tap(t('pharmacy:request.create'))
   const request = await (await creation).json()
   await capture('request-code', { isMain: true })
+  await app.setDevice({ isOffline: true })
+  await expect(app.getText(t('pharmacy:request.unconfirmed'))).toBeVisible()
+  await capture('request-offline')
+  await app.setDevice({ isOffline: false })
 
   for (const status of ['processing', 'expired'] as const) {
     await page.route('**/payment-requests/*', route =>
@@ -132,12 +141,7 @@ test('loading and failure', async ({ app, page, t, capture }) => {
   await expect(app.getButton(t('pharmacy:request.title'))).toBeVisible()
   await capture('loading')
 
-  await page.route(dataUrl, route =>
-    route.fulfill({
-      status: 500,
-      json: { code: 'internal_error', message: t('system:errors.unexpected') },
-    }),
-  )
+  await replyWithServerError(page, dataUrl, t('system:errors.unexpected'))
   await page.reload()
   await expect(app.getText(t('errorTitle'))).toBeVisible()
   await capture('error')

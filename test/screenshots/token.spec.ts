@@ -3,6 +3,7 @@ import {
   readSmsCode,
   TEST_PIN,
 } from '@test/e2e/support/backend'
+import { PAY_PATH } from '@test/e2e/support/card-gateway'
 
 import { expect, test } from './fixtures'
 
@@ -53,6 +54,47 @@ test('new phone and forgotten PIN', async ({ app, page, t, capture }) => {
   await app.tap(t('common:continue'))
   await expect(app.getText(t('token:code.label'))).toBeVisible()
   await capture('code-restricted')
+
+  await page.goto(PAY_PATH)
+  await app.getButton(t('pay:review.changeSource')).waitFor()
+  await capture('review-restricted')
+})
+
+test('biometry', async ({ app, page, t, capture }) => {
+  await app.setDevice({ biometry: 'fingerprint', isBiometryAccepted: false })
+  await app.signIn(await createCustomer({ balance: 500_000 }), '/token')
+  await page.getByRole('switch').click()
+  await capture('biometry-pin')
+  await app.typePin()
+  await expect(page.getByRole('switch')).toBeChecked()
+  await capture('biometry-on')
+
+  await page.goto(PAY_PATH)
+  await app.tap(/186[.,]000/)
+  await expect(app.getButton(t('token:biometry.fingerprint'))).toBeVisible()
+  await capture('biometry-key')
+})
+
+test('setup during a payment', async ({ app, t, capture }) => {
+  await app.signIn(
+    await createCustomer({ balance: 500_000, hasToken: false }),
+    PAY_PATH,
+  )
+  await app.tap(/186[.,]000/)
+  await expect(app.getButton(t('token:intro.first.action'))).toBeVisible()
+  await capture('intro-during-payment')
+})
+
+test('PIN change', async ({ app, t, capture }) => {
+  await app.signIn(await createCustomer(), '/token')
+  await app.tap(new RegExp(t('token:actions.changePin')))
+  await app.typeDigits(TEST_PIN)
+  await app.getText(t('token:setup.newPin')).waitFor()
+  await app.typeDigits(NEW_PIN)
+  await capture('repeated-pin')
+  await app.typeDigits(NEW_PIN)
+  await expect(app.getText(t('token:setup.changedTitle'))).toBeVisible()
+  await capture('pin-changed')
 })
 
 test('locked', async ({ app, t, capture }) => {

@@ -5,14 +5,9 @@ import {
   createPhoneNumber,
   getSeededCustomer,
 } from '@test/e2e/support/backend'
-import { API_URL } from '@test/e2e/support/stack'
 
+import { matchApiPath, replyWithServerError } from './api-routes'
 import { expect, test } from './fixtures'
-
-/** The preview has routes with the API's paths, so the port tells them apart. */
-function matchApiPath(path: string) {
-  return new RegExp(`:${new URL(API_URL).port}${path}`)
-}
 
 const BANK_TRANSFER: Partial<Transaction> = {
   type: 'transfer',
@@ -49,9 +44,18 @@ const DETAIL_STATES: Record<string, Partial<Transaction>> = {
   reversed: { status: 'reversed' },
 }
 
+const LOADING_PATHS = {
+  detail: '/transactions/any',
+  'wallet-info': '/wallet-info',
+  'top-up': '/top-up',
+  'bank-card-top-up': '/bank-card/top-up',
+}
+
 test('sign-in', async ({ app, page, t, capture }) => {
   await page.goto('/')
   const phoneField = page.getByLabel(t('signIn:phoneLabel'))
+  await phoneField.waitFor()
+  await capture('sign-in-empty')
   await phoneField.fill('0912 345 678')
   await capture('sign-in-phone', { isMain: true })
 
@@ -126,6 +130,9 @@ test('Home with a locked wallet, a long name and a nine-digit balance', async ({
   await app.signIn(await getSeededCustomer())
   await expect(app.getText(t('wallet:lockedTitle'))).toBeVisible()
   await capture('home-locked', { isMain: true })
+
+  await app.tap(new RegExp(t('wallet:info.title')))
+  await capture('wallet-info-locked')
 })
 
 test('loading and failure', async ({ app, page, t, capture }) => {
@@ -136,18 +143,21 @@ test('loading and failure', async ({ app, page, t, capture }) => {
   await capture('home-loading')
   await app.tap(t('transactions:statement.title'))
   await capture('statement-loading')
+  for (const [name, path] of Object.entries(LOADING_PATHS)) {
+    await page.goto(path)
+    await page.getByRole('progressbar').last().waitFor()
+    await capture(`${name}-loading`)
+  }
 
-  await page.route(walletData, route =>
-    route.fulfill({
-      status: 500,
-      json: { code: 'internal_error', message: t('system:errors.unexpected') },
-    }),
-  )
+  await replyWithServerError(page, walletData, t('system:errors.unexpected'))
   await page.goto('/')
   await expect(app.getText(t('errorTitle'))).toBeVisible()
   await capture('home-error')
   await app.tap(t('transactions:statement.title'))
   await capture('statement-error')
+  await page.goto(LOADING_PATHS.detail)
+  await expect(app.getText(t('errorTitle'))).toBeVisible()
+  await capture('detail-error')
 })
 
 test('statement', async ({ app, page, t, capture }) => {
