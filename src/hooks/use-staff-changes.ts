@@ -6,7 +6,7 @@ import { isApiError } from '@src/api/errors'
 import type { StaffMember, StaffRole } from '@src/api/pharmacy'
 import type { AddStaffSheetProps } from '@src/components/pharmacy/add-staff-sheet'
 import { showToast } from '@src/components/toast'
-import { formatPhone } from '@src/lib/identifiers'
+import { formatPhone, formatTypedMobileNumber } from '@src/lib/identifiers'
 
 import { useRefreshQueries } from './use-query'
 import { useTokenConfirmation } from './use-token-confirmation'
@@ -28,7 +28,7 @@ export function useStaffChanges(pharmacyId: string) {
     setIsSheetOpen(false)
     token.confirm({
       summary: t('staff.addSummary', {
-        phone: draft.phone,
+        phone: formatTypedMobileNumber(draft.phone) ?? draft.phone,
         role: t(`staff.roles.${draft.role}`),
       }),
       action: async getConfirmation => {

@@ -1,7 +1,12 @@
 import type { Destination, DestinationType } from '@src/api/transfers'
 import type { Schemas } from '@src/api/types'
 
-import { formatWalletNumber, groupDigits } from './identifiers'
+import {
+  formatTypedMobileNumber,
+  formatWalletNumber,
+  groupDigits,
+  maskNumber,
+} from './identifiers'
 
 /** A destination as a form holds it, whatever its type. */
 export interface DestinationInput {
@@ -18,9 +23,17 @@ const COMPLETE_NUMBER_PATTERNS: Partial<Record<DestinationType, RegExp>> = {
   nationalId: /^\d{12}$/,
 }
 
+/** What precedes a number that is copied from a chat message: `STK: 0451…`, `sđt 0912…`. */
+const LABEL_PATTERN =
+  /^(?:\D*:|\s*(?:stk|tk|số tk|số tài khoản|số thẻ|sđt|sdt|cccd)\s)\s*/i
+
+function removeLabel(text: string): string {
+  return text.normalize('NFKC').replace(LABEL_PATTERN, '')
+}
+
 /** Keeps letters, so that the server refuses a mistyped number instead of reading another one. */
 export function removeSeparators(text: string): string {
-  return text.normalize('NFKC').replace(/[^\p{L}\p{N}]/gu, '')
+  return removeLabel(text).replace(/[^\p{L}\p{N}]/gu, '')
 }
 
 export function isNumberComplete({ type, number }: DestinationInput): boolean {
@@ -29,7 +42,27 @@ export function isNumberComplete({ type, number }: DestinationInput): boolean {
 
 /** Phone and wallet numbers are grouped differently, so the wallet field keeps what was typed. */
 export function formatNumberInput({ type, number }: DestinationInput): string {
-  return type === 'wallet' ? number : groupDigits(removeSeparators(number))
+  return type === 'wallet'
+    ? removeLabel(number)
+    : groupDigits(removeSeparators(number))
+}
+
+/** Formats a number that the server has accepted, for the amount and review steps. */
+export function formatDestinationNumber({
+  type,
+  number,
+}: DestinationInput): string {
+  const cleanNumber = removeSeparators(number)
+  switch (type) {
+    case 'wallet':
+      return (
+        formatTypedMobileNumber(cleanNumber) ?? formatWalletNumber(cleanNumber)
+      )
+    case 'bankCard':
+      return maskNumber(cleanNumber)
+    default:
+      return groupDigits(cleanNumber)
+  }
 }
 
 export function buildDestination({
@@ -40,7 +73,7 @@ export function buildDestination({
   const cleanNumber = removeSeparators(number)
   switch (type) {
     case 'wallet':
-      return { type, accountNo: number }
+      return { type, accountNo: removeLabel(number) }
     case 'bankAccount':
       return { type, bankBin, accountNo: cleanNumber }
     case 'card':

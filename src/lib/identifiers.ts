@@ -21,6 +21,12 @@ export function formatPhone(phone: string): string {
     .replace(/^(02\d)(\d{4})(\d{4})$/, '$1 $2 $3')
 }
 
+/** Formats a mobile number with any prefix and separators. Undefined if `text` is not one. */
+export function formatTypedMobileNumber(text: string): string | undefined {
+  const match = extractDigits(text).match(/^(?:0084|84)?0?([35789]\d{8})$/)
+  return match ? formatPhone(`0${match[1]}`) : undefined
+}
+
 /** `•••• 4821`, which never wraps between the dots and the digits. */
 export function maskNumber(value: string): string {
   return `••••\u00A0${value.slice(-4)}`

@@ -4,10 +4,8 @@ import type { Recipient } from '@src/api/transfers'
 import type { Payee } from '@src/components/money/payee'
 import {
   type DestinationInput,
-  formatNumberInput,
-  removeSeparators,
+  formatDestinationNumber,
 } from '@src/lib/destinations'
-import { maskNumber } from '@src/lib/identifiers'
 
 import { DESTINATION_ICONS } from './destination-icons'
 
@@ -18,10 +16,7 @@ export function buildPayee(
   t: TFunction<'transfer'>,
 ): Payee {
   const typeName = t(`destinations.${destination.type}.name`)
-  const number =
-    destination.type === 'bankCard'
-      ? maskNumber(removeSeparators(destination.number))
-      : formatNumberInput(destination)
+  const number = formatDestinationNumber(destination)
   if (!name)
     return {
       name: number,
