@@ -30,9 +30,19 @@ export const transferHandlers = [
   http.get('/banks', ({ response }) =>
     response(200).json({
       items: [
-        { bin: '970436', name: 'Vietcombank', monogram: 'VCB' },
-        { bin: '970418', name: 'BIDV', monogram: 'BIDV' },
-        { bin: '970428', name: 'Nam A Bank', monogram: 'NAB' },
+        {
+          bin: '970436',
+          name: 'Vietcombank',
+          monogram: 'VCB',
+          vietnameseName: 'Ngân hàng Ngoại thương',
+        },
+        { bin: '970418', name: 'BIDV', monogram: 'BIDV', vietnameseName: null },
+        {
+          bin: '970428',
+          name: 'Nam A Bank',
+          monogram: 'NAB',
+          vietnameseName: null,
+        },
       ],
     }),
   ),

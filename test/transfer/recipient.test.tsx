@@ -174,6 +174,7 @@ test('changing the bank looks the account up again', async () => {
 test.each([
   ['nam á', 'Nam A Bank'],
   ['vcb', 'Vietcombank'],
+  ['ngan hang ngoai thuong', 'Vietcombank'],
   ['xyz', 'No bank found'],
 ])(
   'searching the banks for "%s" shows %s',

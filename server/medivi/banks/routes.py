@@ -9,6 +9,7 @@ class BankResponse(ApiModel):
     bin: str
     name: str
     monogram: str
+    vietnamese_name: str | None
 
 
 class BankList(ApiModel):

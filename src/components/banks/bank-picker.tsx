@@ -72,7 +72,12 @@ function BankList({ banks, value, onChange }: BankListProps) {
   const { t } = useTranslation('transfer')
   const [searchText, setSearchText] = useState('')
   const matchingBanks = banks.data?.filter(bank =>
-    matchesSearch(searchText, bank.name, bank.monogram),
+    matchesSearch(
+      searchText,
+      bank.name,
+      bank.monogram,
+      bank.vietnameseName ?? '',
+    ),
   )
 
   return (
