@@ -13,7 +13,7 @@ const DA_NANG_ROWS = [
   /An Tâm.*1\.3\skm/,
   /Hoàng Gia.*2\.8\skm/,
   /Phúc Lộc.*3\skm/,
-  /Minh Châu.*3\.1\skm/,
+  /Sao Khuê.*3\.1\skm/,
 ]
 
 function getRows(page: Page): Locator {

@@ -16,7 +16,7 @@ test('a pharmacy registers from More and can take payments once approved', async
   await app.signIn(owner, '/more')
   await app.tap('Register a pharmacy')
   await app.tap('Get started')
-  await page.getByLabel('Pharmacy name').fill('Nhà thuốc Minh Châu')
+  await page.getByLabel('Pharmacy name').fill('Nhà thuốc Sao Khuê')
   await app.tap('Continue')
   await page.getByLabel('Address').fill('8 Lê Hồng Phong, Bảo Lộc')
   await app.tap(/^Province/)

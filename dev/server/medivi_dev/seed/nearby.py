@@ -62,7 +62,7 @@ _STREETS_BY_CITY = {
     ],
 }
 _NAMES = [
-    "An Tâm", "Minh Châu", "Phúc Lộc", "Thiện Nhân", "Hoa Sen", "Trường Thọ", "Bảo An", "Kim Ngân",
+    "An Tâm", "Sao Khuê", "Phúc Lộc", "Thiện Nhân", "Hoa Sen", "Trường Thọ", "Bảo An", "Kim Ngân",
     "Đức Hạnh", "Thanh Bình", "Hải Yến", "Gia Khang", "Nhân Hòa", "Ngọc Lan", "Vạn Xuân",
     "Tuệ Minh", "Thu Hà", "Hưng Thịnh", "Mai Anh", "Quang Vinh", "Hạnh Phúc", "Đông Đô", "Việt Hà",
     "Khánh Linh", "Tâm An", "Phương Thảo", "Hoàng Gia",
