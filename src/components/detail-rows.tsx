@@ -43,7 +43,7 @@ export function DetailRows({ rows, isPlain = false }: DetailRowsProps) {
     .map(({ label, value, tone, copyValue }) => (
       <View key={label} className="flex-row flex-wrap gap-x-3 py-2">
         <Text tone="secondary">{label}</Text>
-        <View className="max-w-full grow flex-row items-start justify-end">
+        <View className="max-w-full grow flex-row items-center justify-end">
           <Text weight="medium" tone={tone} className="shrink text-right">
             {value}
           </Text>

@@ -26,7 +26,7 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
   useToastStore.setState({ toast: { message, kind } })
 }
 
-/** Shows the latest toast over the header's title, so that it covers no content. The root layout mounts it once. */
+/** Shows the latest toast over the header, so that it covers no content. The root layout mounts it once. */
 export function ToastHost() {
   const toast = useToastStore(state => state.toast)
   const insets = useSafeAreaInsets()
@@ -44,7 +44,7 @@ export function ToastHost() {
   if (!toast) return null
   return (
     <View
-      className="absolute inset-x-[52px] min-h-14 justify-center"
+      className="absolute inset-x-3 min-h-14 justify-center"
       style={{ top: insets.top, pointerEvents: 'none' }}
     >
       <Animated.View entering={FadeIn.duration(150)}>

@@ -194,10 +194,9 @@ test('restart while sending', async ({ app, page, t, capture }) => {
 })
 
 test('shared receipt', async ({ app, t, capture }) => {
+  await app.setDevice({ showsTools: true })
   await openScanner(app)
   await submitPayment(app)
-  await app.getText(t('pay:result.success.payment')).waitFor()
-  await app.setDevice({ showsTools: true })
   await app.tap(t('transactions:detail.shareReceipt'))
   await expect(app.getText(new RegExp(t('pay:result.receipt')))).toBeVisible()
   await capture('receipt-text')

@@ -36,7 +36,7 @@ test('first setup', async ({ app, page, t, capture }) => {
 })
 
 test('new phone and forgotten PIN', async ({ app, page, t, capture }) => {
-  const customer = await createCustomer()
+  const customer = await createCustomer({ balance: 500_000 })
   customer.token = undefined
   await app.signIn(customer, '/token')
   await expect(app.getButton(t('token:intro.move.action'))).toBeVisible()

@@ -35,7 +35,7 @@ export function PinEntry({
   children,
   onComplete,
 }: PinEntryProps) {
-  const { t } = useTranslation('token')
+  const { t } = useTranslation(['token', 'common'])
   const [digits, setDigits] = useState('')
 
   function appendDigit(digit: string) {
@@ -58,10 +58,15 @@ export function PinEntry({
         ) : null}
         <View className="mt-2 h-10 justify-center">
           {isBusy ? (
-            <ActivityIndicator
-              aria-label={t('keypad.checking')}
-              color={colors.primary[500]}
-            />
+            <View className="flex-row items-center gap-2">
+              <ActivityIndicator
+                aria-label={t('keypad.checking')}
+                color={colors.primary[500]}
+              />
+              <Text weight="medium" tone="primary">
+                {t('common:pleaseWait')}
+              </Text>
+            </View>
           ) : (
             <PinDots filledCount={digits.length} />
           )}

@@ -52,22 +52,24 @@ function Banner({ payments, onPress }: PaymentBannerProps) {
       <Pressable
         role="button"
         onPress={() => onPress(payment)}
-        className="min-h-[104px] flex-row items-center gap-3 rounded-card bg-primary-600 px-4 py-3 active:bg-primary-700"
+        className="min-h-[104px] items-center justify-center rounded-card bg-primary-600 px-4 py-3 active:bg-primary-700"
       >
-        <Icon icon={CircleCheck} size={36} tone="inverse" />
-        <View className="flex-1">
-          <Text variant="title" tone="inverse">
-            {title}
-          </Text>
-          <Text variant="small" tone="inverse">
-            {`${payment.payerName} · ${payment.reference}`}
-          </Text>
-          {earlierPayments.length > 0 && (
-            <Text variant="small" weight="semibold" tone="inverse">
-              {t('payments.bannerMore', { count: earlierPayments.length })}
-            </Text>
-          )}
+        <Text variant="title" tone="inverse">
+          {title}
+        </Text>
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={CircleCheck} size={18} tone="inverse" />
+          <Text
+            variant="small"
+            tone="inverse"
+            className="shrink"
+          >{`${payment.payerName} · ${payment.reference}`}</Text>
         </View>
+        {earlierPayments.length > 0 && (
+          <Text variant="small" weight="semibold" tone="inverse">
+            {t('payments.bannerMore', { count: earlierPayments.length })}
+          </Text>
+        )}
       </Pressable>
     </Animated.View>
   )

@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   openSettings: 'Open settings',
   paste: 'Paste',
+  pleaseWait: 'Please wait…',
   retry: 'Retry',
   save: 'Save',
   copy: 'Copy',

@@ -11,6 +11,7 @@ export const common: typeof english = {
   loading: 'Đang tải',
   openSettings: 'Mở cài đặt',
   paste: 'Dán',
+  pleaseWait: 'Vui lòng chờ…',
   retry: 'Thử lại',
   save: 'Lưu',
   copy: 'Sao chép',

@@ -28,7 +28,7 @@ export const pay: typeof english = {
   amount: {
     title: 'Số tiền',
     prompt: 'Nhập số tiền',
-    available: 'Số dư {{amount}}',
+    available: 'Khả dụng {{amount}}',
     wholeBalance: 'Tất cả',
     addNote: 'Thêm nội dung',
     notePlaceholder: 'Ví dụ: Tiền thuốc ho',

@@ -51,7 +51,7 @@ export const transactions: typeof english = {
     balanceAfter: 'Số dư sau giao dịch',
     shareReceipt: 'Chia sẻ biên lai',
     payAgain: 'Thanh toán lại',
-    sendAgain: 'Chuyển thêm',
+    sendAgain: 'Thực hiện lại',
     reportProblem: 'Báo sự cố',
   },
   pending: {

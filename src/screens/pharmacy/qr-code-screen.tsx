@@ -15,6 +15,7 @@ import type { QueryState } from '@src/components/query-state'
 import { Screen } from '@src/components/screen'
 import { DetailSkeleton } from '@src/components/skeleton'
 import { Text } from '@src/components/text'
+import { useIsShortScreen } from '@src/hooks/use-is-short-screen'
 import { groupDigits } from '@src/lib/identifiers'
 
 interface QrCodeScreenProps {
@@ -36,6 +37,7 @@ export function QrCodeScreen({
   onBack,
 }: QrCodeScreenProps) {
   const { t } = useTranslation('pharmacy')
+  const isShortScreen = useIsShortScreen()
   const footer = query.data && (
     <Button icon={Share} label={t('qrCode.share')} onPress={onShare} />
   )
@@ -63,7 +65,7 @@ export function QrCodeScreen({
               <QrCode
                 value={profile.qrPayload}
                 label={t('qrCode.title')}
-                size={216}
+                size={isShortScreen ? 164 : 216}
               />
               <Text variant="title" tone="inverse" className="text-center">
                 {profile.approvedName}
