@@ -11,6 +11,7 @@ import { RootedDeviceWarning } from '@src/components/system/rooted-device-warnin
 import { ToastHost } from '@src/components/toast'
 import { useAppStartup } from '@src/hooks/use-app-startup'
 import { CrashScreen } from '@src/screens/system/crash-screen'
+import { clearQueryCache } from '@src/state/query-cache-store'
 import { QueryProvider } from '@src/state/query-provider'
 import { useSessionStore } from '@src/state/session-store'
 import { STACK_OPTIONS } from '@src/theme/stack-options'
@@ -33,7 +34,8 @@ export default function RootLayout(): ReactElement {
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(hide, [])
-  return <CrashScreen onRetry={retry} />
+  // The response that caused the error may be stored, and would be rendered before any refetch.
+  return <CrashScreen onRetry={() => clearQueryCache().finally(retry)} />
 }
 
 function RootStack(): ReactElement | null {

@@ -150,3 +150,21 @@ test('a render error shows the crash screen, and Retry recovers', async () => {
   )
   consoleError.mockRestore()
 })
+
+test('Retry on the crash screen discards the response that caused the crash', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
+  const items = [buildTransaction({ createdAt: 'invalid' })]
+  fakeApi.use(
+    http.get('/transactions', ({ response }) =>
+      response(200).json({ items, nextCursor: null }),
+    ),
+  )
+  await renderApp('/')
+  await screen.findByText('Something went wrong')
+  fakeApi.resetHandlers()
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Retry' }))
+
+  expect(await screen.findByText('No transactions yet')).toBeOnTheScreen()
+  consoleError.mockRestore()
+})
