@@ -4,7 +4,10 @@ import useSWRInfinite from 'swr/infinite'
 import { getErrorMessage } from '@src/api/errors'
 import type { PagedQueryState } from '@src/components/query-state'
 import { subscribeToForeground } from '@src/lib/app-state'
-import { useIsOffline } from '@src/state/connectivity-store'
+import {
+  subscribeToReconnect,
+  useIsOffline,
+} from '@src/state/connectivity-store'
 
 import { type QueryKey, useCacheEntry } from './use-cache-entry'
 import type { QueryOptions } from './use-query'
@@ -55,9 +58,14 @@ export function usePagedQuery<Page extends KeysetPage>(
     {
       refreshInterval: refreshIntervalMs,
       keepPreviousData,
-      // SWR's own focus handling would refetch only the first page.
+      // Polling needs it, but it makes every next page cost a second request.
+      revalidateFirstPage: refreshIntervalMs !== undefined,
+      // The effects below refetch every loaded page, which these would not.
       revalidateOnFocus: false,
-      onSuccess: pages => saveEntry(pages[0]),
+      revalidateOnReconnect: false,
+      onSuccess([firstPage]) {
+        if (firstPage !== entry?.data) saveEntry(firstPage)
+      },
     },
   )
 
@@ -67,6 +75,7 @@ export function usePagedQuery<Page extends KeysetPage>(
     return () => void refreshCallbacks.delete(refresh)
   }, [refresh])
   useEffect(() => subscribeToForeground(refresh), [refresh])
+  useEffect(() => subscribeToReconnect(refresh), [refresh])
 
   const cachedPage = entry?.data
   const fetchedItems = useMemo(() => data?.flatMap(page => page.items), [data])

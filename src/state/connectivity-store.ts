@@ -10,3 +10,10 @@ export function setOffline(isOffline: boolean): void {
 export function useIsOffline(): boolean {
   return useConnectivityStore(state => state.isOffline)
 }
+
+/** Calls `listener` each time offline mode ends. Returns the function that unsubscribes. */
+export function subscribeToReconnect(listener: () => void): () => void {
+  return useConnectivityStore.subscribe((state, previous) => {
+    if (previous.isOffline && !state.isOffline) listener()
+  })
+}

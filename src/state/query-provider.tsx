@@ -5,7 +5,10 @@ import { SWRConfig, type SWRConfiguration } from 'swr'
 import { isApiError } from '@src/api/errors'
 import { subscribeToForeground } from '@src/lib/app-state'
 
-import { useConnectivityStore } from './connectivity-store'
+import {
+  subscribeToReconnect,
+  useConnectivityStore,
+} from './connectivity-store'
 
 const SWR_CONFIG: SWRConfiguration = {
   provider: () => new Map(),
@@ -15,10 +18,7 @@ const SWR_CONFIG: SWRConfiguration = {
   isOnline: () => !useConnectivityStore.getState().isOffline,
   isVisible: () => AppState.currentState !== 'background',
   initFocus: subscribeToForeground,
-  initReconnect: revalidate =>
-    useConnectivityStore.subscribe((state, previous) => {
-      if (previous.isOffline && !state.isOffline) revalidate()
-    }),
+  initReconnect: subscribeToReconnect,
 }
 
 /** Makes queries refetch when the app returns to the foreground or comes back online. */

@@ -1,6 +1,7 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native'
 
 import { usePagedQuery } from '@src/hooks/use-paged-query'
+import { setOffline } from '@src/state/connectivity-store'
 import { changeAppState } from '@test/support/app-state'
 import { createWrapper } from '@test/support/render'
 
@@ -77,6 +78,29 @@ test('a return to the foreground refreshes every loaded page once', async () => 
 
   expect(result.current.data).toEqual(rows)
   expect(fetchPage).toHaveBeenCalledTimes(2)
+})
+
+test('a reconnection refreshes every loaded page once', async () => {
+  const { result } = await renderTwoPages()
+  act(() => setOffline(true))
+  settleAllRows()
+
+  act(() => setOffline(false))
+  await advanceTime()
+
+  expect(result.current.data).toEqual(rows)
+  expect(fetchPage).toHaveBeenCalledTimes(2)
+})
+
+test("a next page costs one request and keeps the first page's time", async () => {
+  rows = [6, 5, 4, 3, 2, 1].map(id => ({ id, status: 'success' }))
+  const { result, loadNextPage } = await renderTwoPages()
+  const { updatedAt } = result.current
+
+  await loadNextPage()
+
+  expect(fetchPage.mock.calls).toEqual([['3']])
+  expect(result.current.updatedAt).toBe(updatedAt)
 })
 
 test('a new first row neither skips nor doubles a later one', async () => {

@@ -160,6 +160,7 @@ describe('province', () => {
     await screen.findByText(NEAR.name)
 
     changeAppState('active')
+    await act(() => jest.advanceTimersByTimeAsync(1_000))
 
     expect(adapters.location.getCurrentPosition).toHaveBeenCalledTimes(1)
   })
