@@ -34,9 +34,18 @@ interface MoneyRequest extends Omit<ConfirmationRequest, 'action'> {
 
 export type MoneySubmission = ReturnType<typeof useMoneySubmission>
 
+interface SubmissionOptions {
+  /** Only these are allowed after a PIN reset. */
+  isPharmacyPayment?: boolean
+  onDone?: () => void
+}
+
 /** Confirms a money request with the token, sends it at most once and follows it to its result. */
-export function useMoneySubmission({ onDone }: { onDone?: () => void } = {}) {
-  const { t } = useTranslation('pay')
+export function useMoneySubmission({
+  isPharmacyPayment = false,
+  onDone,
+}: SubmissionOptions = {}) {
+  const { t } = useTranslation(['pay', 'token'])
   const router = useRouter()
   const isFocused = useIsFocused()
   const { createUuid } = useAdapters()
@@ -55,7 +64,10 @@ export function useMoneySubmission({ onDone }: { onDone?: () => void } = {}) {
   )
   const blockedReason =
     useMoneyBlockedReason() ??
-    (hasDeferredSubmission ? t('result.stillChecking') : undefined)
+    (hasDeferredSubmission ? t('result.stillChecking') : undefined) ??
+    (token.isRestricted && !isPharmacyPayment
+      ? t('token:restriction.blocked')
+      : undefined)
 
   // A refusal often means that the balance or a limit on screen is stale.
   useEffect(() => {

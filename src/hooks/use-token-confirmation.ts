@@ -164,6 +164,7 @@ export function useTokenConfirmation() {
   return {
     confirm,
     sheetProps,
+    isRestricted: device.isRestricted,
     clearError: () => setError(undefined),
     error: isApiError(error) ? error : undefined,
     errorMessage: error === undefined ? undefined : getErrorMessage(error),

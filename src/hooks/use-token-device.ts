@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage, isApiError } from '@src/api/errors'
+import { getServerTimeMs } from '@src/api/server-clock'
 import { getCurrentTokenDevice, type TokenStatus } from '@src/api/token-devices'
 import { useQuery } from '@src/hooks/use-query'
 import { useServerCountdown } from '@src/hooks/use-server-countdown'
@@ -16,6 +17,11 @@ export function useTokenDevice() {
   const { t } = useTranslation('token')
   const query = useQuery('/token-devices/current', getCurrentTokenDevice)
   const lockSeconds = useServerCountdown(query.data?.lockedUntil)
+  const restrictedUntil = query.data?.restrictedUntil
+  // A cached status can outlive its restriction.
+  const isRestricted = restrictedUntil
+    ? Date.parse(restrictedUntil) > getServerTimeMs()
+    : false
 
   function updateStatus(changes: Partial<TokenStatus>) {
     return query.setData({ ...EMPTY_STATUS, ...query.data, ...changes })
@@ -32,5 +38,5 @@ export function useTokenDevice() {
       : getErrorMessage(error)
   }
 
-  return { ...query, lockSeconds, updateStatus, handlePinError }
+  return { ...query, lockSeconds, isRestricted, updateStatus, handlePinError }
 }

@@ -19,7 +19,7 @@ export default function PayReviewRoute() {
   const wallet = useWallet()
   const tokenDevice = useTokenDevice()
   const sources = useFundingSources()
-  const submission = useMoneySubmission()
+  const submission = useMoneySubmission({ isPharmacyPayment: true })
 
   if (!draft) return <Redirect href="/pay" />
   if (sources.length === 0) {

@@ -20,6 +20,7 @@ export const token = {
   restriction: {
     title: 'Limited until {{time}}',
     message: 'Your PIN was reset. {{limitText}}',
+    blocked: 'Not available yet, because your PIN was just reset.',
     limit: 'You can only pay pharmacies, up to {{amount}} in total.',
     limitWithoutAmount: 'You can only pay pharmacies, up to a limited total.',
   },

@@ -22,6 +22,7 @@ export const token: typeof english = {
   restriction: {
     title: 'Giới hạn đến {{time}}',
     message: 'Mã PIN vừa được đặt lại. {{limitText}}',
+    blocked: 'Chưa thể thực hiện vì mã PIN vừa được đặt lại.',
     limit:
       'Bạn chỉ có thể thanh toán tại nhà thuốc, tổng cộng tối đa {{amount}}.',
     limitWithoutAmount:
