@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { TOKEN_DEVICE_ID, TOKEN_SECRET } from '@dev/fake-api/token'
 import { createFakeAdapters, type FakeAdapters } from '@test/fakes/adapters'
@@ -23,5 +23,15 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 
 /** Presses `digits` on the app's keypad, for a PIN, a card password or an amount. */
 export async function typeDigits(digits: string): Promise<void> {
-  for (const digit of digits) await pressButton(digit)
+  for (const digit of digits) {
+    // A query by role and name searches every button's subtree, which is too slow for each key.
+    const key = await waitFor(() => {
+      const enabledKeys = screen
+        .getAllByLabelText(digit)
+        .filter(element => !element.props.accessibilityState.disabled)
+      expect(enabledKeys).toHaveLength(1)
+      return enabledKeys[0]
+    })
+    await act(async () => void fireEvent.press(key))
+  }
 }
