@@ -19,9 +19,10 @@ def _connect_to_server(database_url: str) -> psycopg.Connection:
         return psycopg.connect(
             url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
         )
-    except psycopg.OperationalError:
+    except psycopg.OperationalError as error:
         raise SystemExit(
-            f"Cannot connect to {make_url(database_url)}: start PostgreSQL or set DATABASE_URL."
+            f"Cannot connect to {make_url(database_url)}: start PostgreSQL or set DATABASE_URL.\n"
+            f"{error}"
         ) from None
 
 
