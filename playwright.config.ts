@@ -35,11 +35,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [
-    { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'benchmark', testDir: 'test/benchmarks', timeout: 300_000 },
-    ...screenshotProjects,
-  ],
+  projects: [{ name: 'e2e', testDir: 'test/e2e' }, ...screenshotProjects],
   webServer: USES_DEV_STACK
     ? undefined
     : {

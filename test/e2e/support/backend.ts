@@ -123,7 +123,8 @@ export class Customer {
   }
 }
 
-async function createSession(phone: string): Promise<Customer> {
+/** Signs in without an SMS code. The customer has no token. */
+export async function createSession(phone: string): Promise<Customer> {
   const { sessionToken, user } = await callApi<{
     sessionToken: string
     user: Schemas['User']

@@ -40,7 +40,7 @@ export const test = base.extend<Fixtures>({
           errors.push(message.text())
       })
 
-      // Metro's status page gives access to the preview's localStorage without loading the app.
+      // This page gives access to the preview's localStorage without loading the app.
       await page.goto('/status')
       const app = new AppDriver(page, language)
       await app.setDevice({ showsTools: false })
