@@ -28,7 +28,7 @@ function SampleCodes({
       <h2>Preview camera: choose a code to scan</h2>
       <div>
         {samples?.map(({ label, payload }) => (
-          <button key={label} onClick={() => onScan(payload)}>
+          <button key={payload} onClick={() => onScan(payload)}>
             {label}
           </button>
         ))}

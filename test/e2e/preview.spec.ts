@@ -1,5 +1,6 @@
 import { createCustomer, createPhoneNumber } from './support/backend'
 import { expect, test } from './support/fixtures'
+import { createApprovedPharmacy } from './support/pharmacies'
 
 test.use({ viewport: { width: 1280, height: 900 }, isMobile: false })
 
@@ -35,4 +36,26 @@ test('the preview camera scans a pasted payload and then disappears', async ({
 
   await expect(phone.getByText(/186,000/).first()).toBeVisible()
   await expect(phone.getByLabel('QR payload')).toBeHidden()
+})
+
+test("the preview camera offers a pharmacy's open payment request", async ({
+  app,
+  page,
+}) => {
+  const { owner, pharmacy } = await createApprovedPharmacy()
+  await owner.post(`/pharmacies/${pharmacy.id}/payment-requests`, {
+    amount: 123_000,
+  })
+  await app.setDevice({ showsTools: true })
+  await app.signIn(await createCustomer({ balance: 500_000 }), '/pay')
+  const phone = page.frameLocator('iframe')
+
+  await phone
+    .getByRole('button', { name: 'Request for 123,000' })
+    .first()
+    .click()
+
+  await expect(
+    phone.getByRole('button', { name: /^Pay 123,000/ }),
+  ).toBeVisible()
 })

@@ -17,6 +17,7 @@ from medivi.phones import require_phone
 from medivi_dev.customers import PIN
 from medivi_dev.fake_sms import SmsInbox
 from medivi_dev.mail_inbox import MailInbox
+from medivi_dev.open_payment_requests import list_open_request_samples
 from medivi_dev.operator_console import run_operator_sql
 from medivi_dev.seed.logins import LOGINS
 from medivi_dev.seed.qr_samples import QR_SAMPLES
@@ -69,7 +70,9 @@ def create_dev_blueprint(runtime: Runtime, sms_inbox: SmsInbox, mail_inbox: Mail
 
     @blueprint.get("/qr-samples")
     def list_qr_samples() -> ResponseReturnValue:
-        return {"items": [{"label": label, "payload": text} for label, text in QR_SAMPLES.items()]}
+        with runtime.open_context() as context:
+            samples = [*list_open_request_samples(context), *QR_SAMPLES.items()]
+        return {"items": [{"label": label, "payload": payload} for label, payload in samples]}
 
     @blueprint.post("/sessions")
     def create_session() -> ResponseReturnValue:
