@@ -4,6 +4,7 @@ import { useAdapters } from '@src/adapters/context'
 import type { Schemas } from '@src/api/types'
 import { showToast } from '@src/components/toast'
 
+import { useAction } from './use-action'
 import { useRefreshQueries } from './use-query'
 
 /** Returns a function that opens the payment's checkout page. It never rejects. */
@@ -12,7 +13,8 @@ export function useOpenCheckout() {
   const { inAppBrowser } = useAdapters()
   const refreshQueries = useRefreshQueries()
 
-  return async ({ checkout }: Schemas['BankCardPayment']): Promise<void> => {
+  // The library rejects a second session while one is open, so a double tap must not start one.
+  return useAction(async ({ checkout }: Schemas['BankCardPayment']) => {
     if (!checkout) return
     try {
       await inAppBrowser.open(checkout.url, checkout.returnUrl)
@@ -21,5 +23,5 @@ export function useOpenCheckout() {
     }
     // The browser's return proves nothing: only the server knows the outcome.
     void refreshQueries()
-  }
+  }).run
 }

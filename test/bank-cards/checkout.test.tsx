@@ -40,6 +40,17 @@ test('a new card opens the checkout page that the server returned', async () => 
   )
 })
 
+test('a double tap reopens the checkout page once', async () => {
+  scriptOrder()
+  const { adapters } = await payWith(/New bank card/)
+  adapters.inAppBrowser.open.mockReset().mockReturnValue(new Promise(() => {}))
+
+  await pressButton('Open payment page')
+  await pressButton('Open payment page')
+
+  expect(adapters.inAppBrowser.open).toHaveBeenCalledTimes(1)
+})
+
 test('a saved card is sent by its ID', async () => {
   scriptSavedCards(buildSavedCard())
   const { requests } = scriptOrder()
