@@ -44,7 +44,7 @@ export function ToastHost() {
   if (!toast) return null
   return (
     <View
-      className="absolute inset-x-3 min-h-14 justify-center"
+      className="absolute inset-x-4 min-h-14 justify-center"
       style={{ top: insets.top, pointerEvents: 'none' }}
     >
       <Animated.View entering={FadeIn.duration(150)}>

@@ -25,7 +25,7 @@ export const bankCard: typeof english = {
     savedCardHint: 'Thẻ ngân hàng đã lưu',
   },
   topUp: {
-    title: 'Nạp bằng thẻ ngân hàng',
+    title: 'Nạp tiền vào ví',
     wallet: 'Ví Medivi của bạn',
     balance: 'Số dư {{amount}}',
     submit: 'Nạp {{amount}}',

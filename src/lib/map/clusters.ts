@@ -30,8 +30,8 @@ export interface Marker {
 export type ClusterIndex = Supercluster<MapPin>
 
 const CLUSTER_RADIUS_PIXELS = 34
-const PIN_SIZE = { width: 30, height: 36 }
-const CLUSTER_SIZE = { width: 36, height: 36 }
+const PIN_SIZE = { width: 24, height: 32 }
+const CLUSTER_SIZE = { width: 32, height: 32 }
 
 export function createClusterIndex(pins: MapPin[]): ClusterIndex {
   return new Supercluster<MapPin>({
