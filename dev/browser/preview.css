@@ -106,6 +106,7 @@ div[style*='overflow: hidden'] {
 }
 
 .preview-banner {
+  white-space: pre-line;
   inset: 8px 8px auto;
   padding: 10px 44px 10px 14px;
   overflow-wrap: anywhere;

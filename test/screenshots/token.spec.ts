@@ -58,6 +58,10 @@ test('new phone and forgotten PIN', async ({ app, page, t, capture }) => {
   await page.goto(PAY_PATH)
   await app.getButton(t('pay:review.changeSource')).waitFor()
   await capture('review-restricted')
+
+  await page.goto('/bank-card/top-up-review?amount=200000')
+  await expect(app.getButton(/200[.,]000/)).toBeDisabled()
+  await capture('top-up-restricted')
 })
 
 test('biometry', async ({ app, page, t, capture }) => {
