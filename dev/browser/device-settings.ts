@@ -13,6 +13,8 @@ export interface DeviceSettings {
   nfc: 'enabled' | 'disabled' | 'unsupported'
   biometry: 'face' | 'fingerprint' | 'none'
   isBiometryAccepted: boolean
+  /** The photo that the picker recovers at launch, as after Android destroyed the app. */
+  recoveredPhotoUri?: string
   /** The banner and the scanner's sample codes. */
   showsTools: boolean
 }

@@ -1,5 +1,7 @@
 import type { PhotoPicker, PhotoPickResult } from '@src/adapters/photo-picker'
 
+import { useDeviceStore } from './device-store'
+
 function chooseFile(): Promise<PhotoPickResult> {
   return new Promise(resolve => {
     const input = document.createElement('input')
@@ -27,6 +29,11 @@ export function createBrowserPhotoPicker(
       if (source === 'camera' && !isCameraAllowed()) return { status: 'denied' }
       return chooseFile()
     },
-    recoverPhoto: async () => null,
+    async recoverPhoto() {
+      const uri = useDeviceStore.getState().recoveredPhotoUri
+      if (!uri) return null
+      const response = await fetch(uri)
+      return { uri, formPart: new File([await response.blob()], 'recovered') }
+    },
   }
 }

@@ -1,5 +1,6 @@
 import { buildTransaction } from '@dev/fake-api/core'
 import { createCustomer } from '@test/e2e/support/backend'
+import { PHOTO_FILE } from '@test/e2e/support/pharmacies'
 
 import { matchApiPath } from './api-routes'
 import { expect, test } from './fixtures'
@@ -55,4 +56,17 @@ test('crash', async ({ app, page, t, capture }) => {
   await page.unrouteAll()
   await app.tap(t('retry'))
   await expect(app.getText(t('transactions:emptyTitle'))).toBeVisible()
+})
+
+test('recovered photo', async ({ app, t, capture }) => {
+  await app.setDevice({
+    recoveredPhotoUri: `data:image/png;base64,${PHOTO_FILE.buffer.toString('base64')}`,
+  })
+  await app.signIn(await createCustomer(), '/profile/verify-id')
+  await expect(app.getText(t('uploads:recovered'))).toBeVisible()
+  await capture('photo-recovered')
+
+  await app.tap(t('uploads:addLabel', { label: t('profile:submission.photo') }))
+  await expect(app.getText(t('uploads:useRecovered'))).toBeVisible()
+  await capture('photo-recovered-offer')
 })

@@ -1,3 +1,4 @@
+import { KEYCHAIN_PREFIX } from '@dev/browser/device-settings'
 import {
   createCustomer,
   readSmsCode,
@@ -78,6 +79,29 @@ test('biometry', async ({ app, page, t, capture }) => {
   await expect(app.getButton(t('token:biometry.fingerprint'))).toBeVisible()
   await capture('biometry-key')
 })
+
+for (const [name, path, textKey] of [
+  ['screen', '/token', 'invalidated'],
+  ['sheet', PAY_PATH, 'invalidatedInSheet'],
+] as const) {
+  test(`invalidated biometry on the ${name}`, async ({
+    app,
+    page,
+    t,
+    capture,
+  }) => {
+    const customer = await createCustomer({ balance: 500_000 })
+    // The flag without a stored PIN is what remains after the phone's biometry changes.
+    await page.evaluate(
+      key => localStorage.setItem(key, 'true'),
+      `${KEYCHAIN_PREFIX}token-has-pin.${customer.userId}`,
+    )
+    await app.signIn(customer, path)
+    if (name === 'sheet') await app.tap(/186[.,]000/)
+    await expect(app.getText(t(`token:biometry.${textKey}`))).toBeVisible()
+    await capture(`biometry-invalidated-${name}`, { isMain: name === 'sheet' })
+  })
+}
 
 test('setup during a payment', async ({ app, t, capture }) => {
   await app.signIn(
