@@ -1,6 +1,7 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 
 import { openLiveConnection } from '@src/api/live-connection'
+import type { QueryState } from '@src/components/query-state'
 import { useIsOffline } from '@src/state/connectivity-store'
 import { useLiveStore } from '@src/state/pharmacy-store'
 import { useSessionStore } from '@src/state/session-store'
@@ -43,17 +44,24 @@ export function usePollingOptions(): { refreshIntervalMs: number } {
   }
 }
 
-/** Refreshes `query` on every change event, and returns it. */
-export function useLiveRefresh<
-  Query extends { refresh: () => Promise<unknown> },
->(query: Query): Query {
-  const { refresh } = query
-  useEffect(
-    () =>
-      useLiveStore.subscribe((state, previousState) => {
-        if (state.changeCount !== previousState.changeCount) void refresh()
-      }),
-    [refresh],
-  )
+/**
+ * Refreshes `query` after a change event, and returns it. A refresh discards
+ * the response in flight, so events wait for it and then share one request.
+ */
+export function useLiveRefresh<Query extends QueryState<unknown>>(
+  query: Query,
+): Query {
+  const { data, errorMessage, refresh } = query
+  const isLoading = data === undefined && errorMessage === undefined
+  const changeCount = useLiveStore(state => state.changeCount)
+  const [refreshedChangeCount, setRefreshedChangeCount] = useState(changeCount)
+  const isStale = changeCount !== refreshedChangeCount
+
+  useEffect(() => {
+    if (!isStale || isLoading) return
+    const coveredChangeCount = useLiveStore.getState().changeCount
+    void refresh().finally(() => setRefreshedChangeCount(coveredChangeCount))
+  }, [isStale, isLoading, refreshedChangeCount, refresh])
+
   return query
 }

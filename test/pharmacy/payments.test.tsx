@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { HttpResponse } from 'msw'
 
 import { http } from '@dev/fake-api/http'
@@ -69,6 +69,28 @@ test('a new payment gets one banner and one haptic, however often it is refetche
 
   expect(screen.queryByText('Received 54,000 ₫')).toBeNull()
   expect(adapters.haptics.notify).toHaveBeenCalledTimes(1)
+})
+
+test('events during a slow response wait for it and share one more request', async () => {
+  await openTab()
+  const releases: (() => void)[] = []
+  fakeApi.use(
+    http.get('/pharmacies/{pharmacyId}/payments', async ({ response }) => {
+      await new Promise<void>(resolve => releases.push(resolve))
+      const items = [buildPharmacyPayment({ amount: 54_000 })]
+      return response(200).json({ items, nextCursor: null })
+    }),
+  )
+  for (let eventCount = 0; eventCount < 3; eventCount++) {
+    await sendChangeEvent()
+    await advanceTime(100)
+  }
+
+  releases[0]()
+  await advanceTime(100)
+
+  expect(await screen.findByText('+54,000 ₫')).toBeOnTheScreen()
+  await waitFor(() => expect(releases).toHaveLength(2))
 })
 
 test('a payment from before the screen opened gets no banner', async () => {
