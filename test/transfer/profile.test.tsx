@@ -163,3 +163,21 @@ test('leaving a half-filled form asks first', async () => {
 
   expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen()
 })
+
+test('the ID form takes the name when it arrives, and keeps the typed number', async () => {
+  let releaseUser = () => {}
+  const isReleased = new Promise<void>(resolve => (releaseUser = resolve))
+  fakeApi.use(
+    http.get('/me', async ({ response }) => {
+      await isReleased
+      return response(200).json(buildUser({ fullName: 'Lê Thị Lan' }))
+    }),
+  )
+  await renderApp('/profile/verify-id')
+  await fillField('ID number', '001085012345')
+
+  releaseUser()
+
+  expect(await screen.findByDisplayValue('Lê Thị Lan')).toBeOnTheScreen()
+  expect(screen.getByDisplayValue(/2345$/)).toBeOnTheScreen()
+})

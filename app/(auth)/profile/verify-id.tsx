@@ -19,7 +19,9 @@ export default function VerifyIdRoute() {
   const photo = usePhotoUpload()
   const { control, formState, handleSubmit, setError } =
     useForm<VerifyIdValues>({
-      defaultValues: { fullName: user.data?.fullName ?? '', nationalId: '' },
+      // The name can arrive after the form opens, and must not replace typed text.
+      values: { fullName: user.data?.fullName ?? '', nationalId: '' },
+      resetOptions: { keepDirtyValues: true },
     })
   const { discardSheetProps, exit } = useFormExit(
     formState.isDirty || photo.isDirty,
