@@ -22,6 +22,7 @@ import {
 import { ProfileFormScreen } from '@src/screens/pharmacy/profile-form-screen'
 
 export default function EditProfileRoute() {
+  const { t } = useTranslation('pharmacy')
   const router = useRouter()
   const params = useLocalSearchParams<{
     pharmacyId: string
@@ -34,7 +35,7 @@ export default function EditProfileRoute() {
   if (profile.data)
     return <SectionEditor profile={profile.data} section={section} />
   return (
-    <Screen onBack={router.back}>
+    <Screen title={t(`profile.sections.${section}`)} onBack={router.back}>
       <QueryPlaceholder query={profile} />
     </Screen>
   )
