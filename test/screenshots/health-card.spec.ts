@@ -191,6 +191,14 @@ test('payment', async ({ app, page, t, capture }) => {
   await app.getText(t('healthCard:tap.unreachable.title')).waitFor()
   await capture('tap-unreachable')
   await app.tap(t('healthCard:tap.retry'))
+  const json = { code: 'health_card_tap_expired', message: '' }
+  await page.route('**/taps', route => route.fulfill({ status: 422, json }), {
+    times: 1,
+  })
+  await presentCard(page, card.cardNo)
+  await app.getText(t('healthCard:tap.timeout.title')).waitFor()
+  await capture('tap-timeout')
+  await app.tap(t('healthCard:tap.retry'))
   await presentCard(page, card.cardNo)
   await expect(app.getText(t('pay:result.success.payment'))).toBeVisible()
   await capture('pay-result')
@@ -220,6 +228,14 @@ test('unavailable states', async ({ app, page, t, capture }) => {
   await app.signIn(customer, '/card')
   await expect(app.getText(t('healthCard:notice.nfcOffTitle'))).toBeVisible()
   await capture('nfc-off')
+
+  await page.goto(PAY_PATH)
+  await app.tap(t('pay:review.changeSource'))
+  await page.getByRole('radio', { name: t('healthCard:title') }).click()
+  await app.tap(/186[.,]000/)
+  await app.typePin()
+  await app.getText(t('healthCard:tap.disabled.message')).waitFor()
+  await capture('tap-disabled')
 
   await app.setDevice({ nfc: 'unsupported' })
   await page.goto('/card')

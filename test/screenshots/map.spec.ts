@@ -62,6 +62,19 @@ test('province', async ({ app, page, t, capture }) => {
   await capture('empty', { isMain: true })
 })
 
+for (const [reason, device] of [
+  ['disabled', { location: 'disabled' }],
+  ['timeout', { location: 'timeout' }],
+  ['outsideVietnam', { position: { lat: 48.85, lng: 2.35 } }],
+] as const) {
+  test(`location ${reason}`, async ({ app, t, capture }) => {
+    await app.setDevice(device)
+    await app.signIn(await createCustomer(), '/map')
+    await expect(app.getText(t(`map:location.${reason}`))).toBeVisible()
+    await capture(`location-${reason}`)
+  })
+}
+
 test('loading and error', async ({ app, page, t, capture }) => {
   await page.route(SEARCH_URL, () => {})
   await app.signIn(await createCustomer(), '/map')

@@ -4,7 +4,7 @@ import {
   payPharmacy,
 } from '@test/e2e/support/pharmacies'
 
-import { replyWithServerError } from './api-routes'
+import { matchApiPath, replyWithServerError } from './api-routes'
 import { expect, test } from './fixtures'
 
 const SEEDED_OWNER_PHONE = '+84903111222'
@@ -91,9 +91,35 @@ test('a payment arrives', async ({ app, page, t, capture }) => {
   )
   await expect(app.getText(t('pharmacy:review.suspendedTitle'))).toBeVisible()
   await capture('suspended')
+  await app.tap(new RegExp(`^${t('pharmacy:payouts.held')}`))
+  await expect(app.getText(t('pharmacy:payouts.heldHint'))).toBeVisible()
+  await capture('payouts-held')
+  await app.tap(t('back'))
 
   await page.getByRole('tab', { name: t('pharmacy:tabs.complaints') }).click()
   await capture('complaints-empty')
+})
+
+test('failed payout and negative balance', async ({
+  app,
+  page,
+  t,
+  capture,
+}) => {
+  await page.route(/\/summary$/, async route => {
+    const summary = await (await route.fetch()).json()
+    await route.fulfill({ json: { ...summary, balance: -186_000 } })
+  })
+  await page.route(matchApiPath('/pharmacies/.*/payouts'), async route => {
+    const json = await (await route.fetch()).json()
+    json.items[0].status = 'failed'
+    await route.fulfill({ json })
+  })
+  await app.signIn(await getSeededCustomer(SEEDED_OWNER_PHONE), '/pharmacy')
+  await app.tap(new RegExp(`^${t('pharmacy:payouts.next')}`))
+  await expect(app.getText(t('pharmacy:payouts.failedHint'))).toBeVisible()
+  await capture('payouts-failed')
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
 })
 
 test('request a payment', async ({ app, page, t, capture }) => {

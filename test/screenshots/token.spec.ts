@@ -6,6 +6,7 @@ import {
 } from '@test/e2e/support/backend'
 import { PAY_PATH } from '@test/e2e/support/card-gateway'
 
+import { matchApiPath } from './api-routes'
 import { expect, test } from './fixtures'
 
 const NEW_PIN = '705146'
@@ -111,6 +112,22 @@ test('setup during a payment', async ({ app, t, capture }) => {
   await app.tap(/186[.,]000/)
   await expect(app.getButton(t('token:intro.first.action'))).toBeVisible()
   await capture('intro-during-payment')
+})
+
+test('spent codes', async ({ app, page, t, capture }) => {
+  await page.route(matchApiPath('/payments$'), route =>
+    route.fulfill({
+      status: 422,
+      json: { code: 'totp_code_spent', message: '' },
+    }),
+  )
+  await app.signIn(await createCustomer({ balance: 500_000 }), PAY_PATH)
+  await app.tap(/186[.,]000/)
+  await app.typePin()
+  await app
+    .getText(new RegExp(t('token:sheet.codeSpent', { time: '.+' })))
+    .waitFor()
+  await capture('code-countdown')
 })
 
 test('PIN change', async ({ app, t, capture }) => {
