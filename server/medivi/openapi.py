@@ -139,7 +139,7 @@ def build_document() -> Json:
             paths.setdefault(path, {})[route.method.lower()] = operation
     return {
         "openapi": "3.1.0",
-        "info": {"title": "Medivi API", "version": "1.0.0"},
+        "info": {"title": "Medivi API", "version": "1.1.0"},
         "paths": dict(sorted(paths.items())),
         "components": {
             "schemas": dict(sorted(components.items())),
