@@ -69,7 +69,7 @@ def test_each_side_of_a_released_hold_shows_its_own_balance(
     ]
 
 
-def test_refund_leaves_the_statement_row_where_it_was(server, clock, customer, held_transfer):
+def test_refund_keeps_the_statement_rows_time_and_balance(server, clock, customer, held_transfer):
     clock.shift(HOLD_DURATION + timedelta(seconds=1))
 
     server.run_job(refund_unclaimed_transfers)
