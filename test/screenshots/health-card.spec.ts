@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
+import type { TFunction } from 'i18next'
 
+import type { AppDriver } from '@test/e2e/support/app-driver'
 import {
   createCustomer,
   getSeededCustomer,
@@ -21,6 +23,18 @@ function hideReaderPanel(page: Page) {
   return page.addStyleTag({
     content: '[data-testid="card-reader-panel"] { display: none }',
   })
+}
+
+/** Types the card password and the PIN, then taps the card. */
+async function confirmWithCard(
+  { app, page, t }: { app: AppDriver; page: Page; t: TFunction },
+  cardNo: string,
+  password: string,
+) {
+  await app.typeDigits(password)
+  await expect(app.getText(t('token:sheet.title'))).toBeVisible()
+  await app.typePin()
+  await presentCard(page, cardNo)
 }
 
 /** Holds back the responses from `path` until the returned function is called. */
@@ -94,10 +108,7 @@ test('linking', async ({ app, page, t, capture }) => {
   await capture('details-not-linked')
   await app.tap(t('healthCard:actions.link'))
   await capture('link-password', { isMain: true })
-  await app.typeDigits(card.password)
-  await expect(app.getText(t('token:sheet.title'))).toBeVisible()
-  await app.typePin()
-  await presentCard(page, card.cardNo)
+  await confirmWithCard({ app, page, t }, card.cardNo, card.password)
   await expect(app.getText(t('healthCard:link.doneTitle'))).toBeVisible()
   await capture('link-done')
   await app.tap(t('common:done'))
@@ -142,10 +153,7 @@ test('load and move to the wallet', async ({ app, page, t, capture }) => {
   ] as const) {
     await expect(app.getText(t('healthCard:password.title'))).toBeVisible()
     await capture(name)
-    await app.typeDigits(password)
-    await expect(app.getText(t('token:sheet.title'))).toBeVisible()
-    await app.typePin()
-    await presentCard(page, card.cardNo)
+    await confirmWithCard({ app, page, t }, card.cardNo, password)
   }
   await expect(app.getButton(t('common:done'))).toBeVisible()
   await capture('to-wallet-result')
@@ -168,10 +176,7 @@ test('withdrawal', async ({ app, page, t, capture }) => {
   await capture('withdraw-review')
   await app.tap(/^\S+ 60.000/)
   await expect(app.getText(t('healthCard:password.title'))).toBeVisible()
-  await app.typeDigits(card.password)
-  await expect(app.getText(t('token:sheet.title'))).toBeVisible()
-  await app.typePin()
-  await presentCard(page, card.cardNo)
+  await confirmWithCard({ app, page, t }, card.cardNo, card.password)
   await expect(app.getButton(t('common:done'))).toBeVisible()
   await capture('withdraw-result')
 })
