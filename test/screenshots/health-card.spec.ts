@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import type { TFunction } from 'i18next'
+import type { i18n } from 'i18next'
 
 import type { AppDriver } from '@test/e2e/support/app-driver'
 import {
@@ -27,7 +27,7 @@ function hideReaderPanel(page: Page) {
 
 /** Types the card password and the PIN, then taps the card. */
 async function confirmWithCard(
-  { app, page, t }: { app: AppDriver; page: Page; t: TFunction },
+  { app, page, t }: { app: AppDriver; page: Page; t: i18n['t'] },
   cardNo: string,
   password: string,
 ) {
